@@ -1,0 +1,126 @@
+import { adjustmentName, lineName } from '../model/labels';
+import { inOrder } from '../model/order';
+import type { Adjustment, AdjustmentKind, Line, Minor, Person } from '../model/types';
+import { allocate, type Portion } from '../money/allocate';
+import { percentOf } from '../money/percent';
+import { negatedIf, sumOf } from '../money/sum';
+
+export interface Share extends Portion {
+  personId: string;
+  /** 1 in an equal split, the person's base in a proportional one, 0 in a custom one. */
+  weight: number;
+}
+
+/** How one line or adjustment was divided. Shares are in the people's order. */
+export interface Split {
+  id: string;
+  kind: 'line' | AdjustmentKind;
+  name: string;
+  /** Signed as it acts on the total. */
+  amountMinor: Minor;
+  method: 'equal' | 'weight' | 'proportional' | 'custom';
+  totalWeight: number;
+  shares: Share[];
+}
+
+/** Each person's place in the order that settles ties. Its keys are in that order. */
+export type Ranks = ReadonlyMap<string, number>;
+
+export const ranksOf = (people: readonly Person[]): Ranks =>
+  new Map(inOrder(people).map(({ id }, rank) => [id, rank]));
+
+export function byRank<T extends { personId: string }>(items: readonly T[], ranks: Ranks): T[] {
+  return [...items].sort((a, b) => ranks.get(a.personId)! - ranks.get(b.personId)!);
+}
+
+type Claim = { personId: string; weight?: number; amountMinor?: Minor };
+
+function weighted(amount: Minor, claims: readonly Claim[]): Share[] {
+  if (claims.length === 0) return [];
+  const weights = claims.map(({ weight }) => weight ?? 1);
+  return allocate(amount, weights).map(({ amountMinor, leftover }, index) => ({
+    personId: claims[index]!.personId,
+    amountMinor,
+    weight: weights[index]!,
+    leftover,
+  }));
+}
+
+const asEntered = (claims: readonly Claim[], negative: boolean): Share[] =>
+  claims.map(({ personId, amountMinor = 0 }) => ({
+    personId,
+    amountMinor: negatedIf(negative, amountMinor),
+    weight: 0,
+    leftover: false,
+  }));
+
+const LINE_METHODS = { equal: 'equal', customWeight: 'weight', customAmount: 'custom' } as const;
+
+export function splitLine(line: Line, ranks: Ranks): Split {
+  const { id, amountMinor } = line;
+  const method = LINE_METHODS[line.splitMode];
+  const claims = byRank(line.shares, ranks);
+  const shares = method === 'custom' ? asEntered(claims, false) : weighted(amountMinor, claims);
+  const totalWeight = sumOf(shares, ({ weight }) => weight);
+  return { id, kind: 'line', name: lineName(line), amountMinor, method, totalWeight, shares };
+}
+
+export const reduces = (kind: AdjustmentKind): boolean => kind === 'discount' || kind === 'refund';
+
+export function adjustmentEffect({ kind, inputType, value }: Adjustment, subtotal: Minor): Minor {
+  return negatedIf(reduces(kind), inputType === 'percent' ? percentOf(subtotal, value) : value);
+}
+
+/** What the lines leave for the adjustments to work from. */
+export interface Bases {
+  subtotalMinor: Minor;
+  /** The people with a line, or everyone if there are no lines, each with their sum of lines. */
+  people: readonly { personId: string; weight: Minor }[];
+}
+
+/** Bases of both signs that nearly cancel would multiply the adjustment many times over. */
+export function wouldExplode(effect: Minor, { subtotalMinor, people }: Bases): boolean {
+  const unassigned = subtotalMinor - sumOf(people, ({ weight }) => weight);
+  const weights = [unassigned, ...people.map(({ weight }) => weight)];
+  const mixed = weights.some((weight) => weight < 0) && weights.some((weight) => weight > 0);
+  return mixed && subtotalMinor !== 0 && Math.abs(subtotalMinor) < Math.abs(effect);
+}
+
+function proportional(effect: Minor, bases: Bases): Share[] {
+  if (wouldExplode(effect, bases)) return [];
+  // Lines that nobody has yet keep their part back, so running totals only ever grow.
+  const unassigned = bases.subtotalMinor - sumOf(bases.people, ({ weight }) => weight);
+  return weighted(effect, [...bases.people, { personId: '', weight: unassigned }]).slice(0, -1);
+}
+
+export function splitAdjustment(adjustment: Adjustment, bases: Bases, ranks: Ranks): Split {
+  const { id, kind, allocation, customShares = [] } = adjustment;
+  const amountMinor = adjustmentEffect(adjustment, bases.subtotalMinor);
+  const method = allocation === 'proportional' && bases.subtotalMinor === 0 ? 'equal' : allocation;
+  const shares = {
+    custom: () => asEntered(byRank(customShares, ranks), amountMinor < 0),
+    proportional: () => proportional(amountMinor, bases),
+    equal: () =>
+      weighted(
+        amountMinor,
+        bases.people.map(({ personId }) => ({ personId })),
+      ),
+  }[method]();
+  const totalWeight =
+    method === 'proportional' ? bases.subtotalMinor : sumOf(shares, ({ weight }) => weight);
+  return { id, kind, name: adjustmentName(adjustment), amountMinor, method, totalWeight, shares };
+}
+
+/** What is still to be handed out: 0 when the shares sum to the amount. */
+export const unallocated = ({ amountMinor, shares }: Split): Minor =>
+  amountMinor - sumOf(shares, (share) => share.amountMinor);
+
+/** Adds each share to its person's entry. */
+export function totalsByPerson(splits: readonly Split[], totals = new Map<string, Minor>()) {
+  for (const { shares } of splits) {
+    for (const { personId, amountMinor } of shares) {
+      totals.set(personId, (totals.get(personId) ?? 0) + amountMinor);
+    }
+  }
+  return totals;
+}

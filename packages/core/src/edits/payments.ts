@@ -1,0 +1,23 @@
+import { breakdownOf } from '../calc/breakdown';
+import type { Minor, Payment, Person, Receipt } from '../model/types';
+import { sumOf } from '../money/sum';
+import type { ReceiptEdit } from './receipts';
+
+export const setPayments =
+  (payers: readonly Omit<Payment, 'id'>[]): ReceiptEdit =>
+  (receipt, _ledger, { newId }) => ({
+    ...receipt,
+    payments: payers.map((payer) => ({
+      id: receipt.payments.find(({ personId }) => personId === payer.personId)?.id ?? newId(),
+      ...payer,
+    })),
+  });
+
+/** A sole payer's amount follows the total. */
+export const setSolePayer = (personId: string): ReceiptEdit =>
+  setPayments([{ personId, amountMinor: null }]);
+
+export const tipTotal = (receipt: Receipt, people: readonly Person[]): Minor =>
+  sumOf(breakdownOf(receipt, people).adjustments, ({ kind, amountMinor }) =>
+    kind === 'tip' ? amountMinor : 0,
+  );

@@ -1,0 +1,44 @@
+import { LIMITS } from '../model/limits';
+import { tidyText } from '../model/text';
+import type { Reading } from '../reading/types';
+import type { ReceiptEdit } from './receipts';
+
+const cut = (text: string, limit: number) => [...tidyText(text)].slice(0, limit).join('');
+
+/** Fills a receipt from its source. What the organizer has entered meanwhile is never replaced. */
+export const fillFromReading =
+  (reading: Reading): ReceiptEdit =>
+  (receipt, _ledger, { newId }) => {
+    const described = {
+      ...receipt,
+      ocrText: reading.text,
+      merchant: receipt.merchant || cut(reading.merchant ?? '', LIMITS.merchantLength),
+      date: receipt.date ?? reading.date,
+    };
+    const { lines, adjustments, printedTotalMinor } = receipt;
+    if (lines.length + adjustments.length > 0 || printedTotalMinor !== null) return described;
+
+    const ids = reading.lines.map(() => newId());
+    return {
+      ...described,
+      ...(reading.foreign && { foreign: reading.foreign }),
+      printedTotalMinor: reading.totalMinor,
+      lines: reading.lines.map(({ followsIndex, description, ...line }, sortOrder) => ({
+        ...line,
+        ...(followsIndex !== undefined && { followsLineId: ids[followsIndex]! }),
+        id: ids[sortOrder]!,
+        description: cut(description, LIMITS.descriptionLength),
+        sortOrder,
+        splitMode: 'equal',
+        shares: [],
+      })),
+      adjustments: reading.adjustments.map(({ kind, amountMinor, label }) => ({
+        id: newId(),
+        kind,
+        ...(label && { label: cut(label, LIMITS.descriptionLength) }),
+        inputType: 'amount',
+        value: amountMinor,
+        allocation: 'proportional',
+      })),
+    };
+  };
