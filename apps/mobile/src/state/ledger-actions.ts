@@ -1,0 +1,114 @@
+import {
+  applyEdit,
+  editReceipt,
+  ensure,
+  newLedger,
+  removeReceipt,
+  revertReceipt,
+  type Edit,
+  type Ledger,
+  type ReceiptEdit,
+  type SettlementDetails,
+} from '@tallyslip/core';
+import { editContext, withSources, type ScreenState, type Session } from './session';
+
+const UNDO_STEPS = 100;
+
+export interface ReceiptAddress {
+  settlementId: string;
+  receiptId: string;
+}
+
+async function findLedger({ store, repository }: Session, settlementId: string) {
+  const { ledger } = store.getState();
+  return ledger?.settlement.id === settlementId ? ledger : repository.loadLedger(settlementId);
+}
+
+export async function storedLedger(session: Session, settlementId: string): Promise<Ledger> {
+  const ledger = await findLedger(session, settlementId);
+  ensure(ledger, 'This settlement was deleted.');
+  return ledger;
+}
+
+/** Gives whether there is such a settlement. */
+export const openSettlement = (session: Session, settlementId: string) =>
+  session.inTurn(async () => {
+    const ledger = await findLedger(session, settlementId);
+    session.store.setState({ ledger, undoable: [] });
+    return ledger !== null;
+  });
+
+/**
+ * Rule, then repository, then store: the screen only ever shows what is saved. The caller holds
+ * the turn. An edit that does not say what stays undoable ends the undo history.
+ */
+export async function commit(
+  session: Session,
+  settlementId: string,
+  edit: Edit,
+  undoable: (before: Ledger) => ScreenState['undoable'] = () => [],
+): Promise<Ledger> {
+  const before = await storedLedger(session, settlementId);
+  const ledger = applyEdit(before, edit, editContext(session));
+  if (ledger === before) return ledger;
+  await session.repository.updateLedger(before, ledger);
+  if (session.store.getState().ledger === before) {
+    session.store.setState({ ledger, undoable: undoable(before) });
+  }
+  return ledger;
+}
+
+export const changeLedger = (session: Session, settlementId: string, edit: Edit) =>
+  session.inTurn(() => commit(session, settlementId, edit));
+
+export function changeReceipt(session: Session, address: ReceiptAddress, change: ReceiptEdit) {
+  const { settlementId, receiptId } = address;
+  const remember = (before: Ledger) =>
+    [...session.store.getState().undoable, ...before.receipts]
+      .filter(({ id }) => id === receiptId)
+      .slice(-UNDO_STEPS);
+  return session.inTurn(() =>
+    commit(session, settlementId, editReceipt(receiptId, change), remember),
+  );
+}
+
+export const undoReceiptChange = (session: Session, settlementId: string) =>
+  session.inTurn(async () => {
+    const earlier = [...session.store.getState().undoable];
+    const last = earlier.pop();
+    if (last) await commit(session, settlementId, revertReceipt(last), () => earlier);
+  });
+
+/** Gives the new settlement's id. `fill` adds what it starts with, such as its people. */
+export const createSettlement = (session: Session, details: SettlementDetails, fill: Edit) =>
+  session.inTurn(async () => {
+    const context = editContext(session);
+    const ledger = applyEdit(newLedger(details, context), fill, context);
+    await session.repository.addLedgers([ledger]);
+    return ledger.settlement.id;
+  });
+
+export const deleteReceipt = (session: Session, { settlementId, receiptId }: ReceiptAddress) =>
+  session.inTurn(() => {
+    session.store.getState().readings[receiptId]?.cancel();
+    return withSources(session, () => commit(session, settlementId, removeReceipt(receiptId)));
+  });
+
+const dropRows = (session: Session, drop: () => Promise<void>) =>
+  withSources(session, async () => {
+    await drop();
+    session.store.setState({ ledger: null, undoable: [] });
+  });
+
+export const deleteSettlement = (session: Session, settlementId: string) =>
+  session.inTurn(() => dropRows(session, () => session.repository.deleteSettlement(settlementId)));
+
+export const deleteAllData = (session: Session) =>
+  session.inTurn(async () => {
+    const { files, settings } = session.services;
+    for (const reading of Object.values(session.store.getState().readings)) reading?.cancel();
+    // Copies go first: if this is cut short, the data is still there to be deleted again.
+    await files.clearCache();
+    await settings.clear();
+    await dropRows(session, () => session.repository.deleteAll());
+  });
