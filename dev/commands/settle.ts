@@ -1,0 +1,34 @@
+import { readFileSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { settle } from '@tallyslip/core';
+import { readPackAsDraft } from '@tallyslip/core/pack';
+
+/** Reports a failure and goes on, so that one bad pack does not hide the others. */
+function reporting(place: string, work: () => void) {
+  try {
+    work();
+  } catch (error) {
+    console.error(`${place}: ${(error as Error).message}`);
+    process.exitCode = 1;
+  }
+}
+
+const printFigures = (pack: string) => console.log(JSON.stringify(settle(readPackAsDraft(pack))));
+
+function settleFile(file: string) {
+  const bytes = readFileSync(resolve(process.env.INIT_CWD ?? '', file));
+  const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  // In one JSON value, "}" is never followed by "{" without a comma.
+  const isPackPerLine = /\}[ \t\r]*\n\s*\{/.test(text);
+  if (!isPackPerLine) return printFigures(text);
+  text.split('\n').forEach((line, index) => {
+    if (line.trim()) reporting(`${file}, line ${index + 1}`, () => printFigures(line));
+  });
+}
+
+const files = process.argv.slice(2);
+if (files.length === 0) {
+  console.error('Usage: npm run -s settle -- FILE...');
+  process.exitCode = 2;
+}
+for (const file of files) reporting(file, () => settleFile(file));

@@ -1,0 +1,4 @@
+export * from './ids';
+export * from './manifest';
+export * from './read';
+export * from './write';
