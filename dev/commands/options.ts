@@ -1,3 +1,4 @@
+import { resolve } from 'node:path';
 import { UserError, type Locale } from '@tallyslip/core';
 
 /** Spread into the options of `parseArgs`. */
@@ -24,3 +25,6 @@ export function localeOf(tag: string): Locale {
     currencyCode: null,
   };
 }
+
+/** npm runs a script from the root, wherever the command was typed. */
+export const givenPath = (path: string): string => resolve(process.env.INIT_CWD ?? '', path);

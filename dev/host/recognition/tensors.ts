@@ -10,7 +10,7 @@ export interface Pixels {
 type PerPlane = readonly [blue: number, green: number, red: number];
 
 /** A network takes (value / 255 − mean) / deviation. */
-interface Scaling {
+export interface Scaling {
   mean: PerPlane;
   deviation: PerPlane;
 }

@@ -1,1 +1,2 @@
 export type * from './engine';
+export { createRecognizer } from './recognizer';
