@@ -1,0 +1,96 @@
+import type { Row } from '../layout/rows';
+import type { RecognizedLine } from '../types';
+import { wordingOf, type Wording } from '../words/cues';
+import {
+  figuresIn,
+  mendNumbers,
+  misreadingsOf,
+  type Figure,
+  type Notation,
+} from '../words/figures';
+import { topicOf, type Topic } from './topics';
+
+/** A row, with what its text says. */
+export interface Entry {
+  row: Row;
+  text: string;
+  wording: Wording;
+  topic: Topic;
+  figures: readonly Figure[];
+  /** The figure that ends the row. */
+  price: Figure | undefined;
+  /** What else the price may have said, and how far-fetched that is. */
+  misreadings: readonly (Figure & { cost: number })[];
+  /** The row ends where the prices around it end. */
+  inColumn: boolean;
+}
+
+/** For a box that was read twice, the reading that was not kept. */
+export type OtherReadings = ReadonlyMap<RecognizedLine, string>;
+
+/** No receipt is wider, and the cut bounds the work on any text. */
+const ROW_LENGTH = 240;
+/** A tax letter or a currency may follow a price. A sentence may not. */
+const SENTENCE = /[a-z]{4}|[a-z]{2}.* [a-z]{2}.* [a-z]{2}/i;
+/** In heights of text. */
+const COLUMN_WIDTH = 2.5;
+
+export function textOf(row: Row, others?: OtherReadings): string {
+  const text = row.map(({ line }) => (others?.get(line) ?? line.text).trim()).join('  ');
+  return mendNumbers(text.slice(-ROW_LENGTH).normalize('NFKC').slice(-ROW_LENGTH));
+}
+
+function entryOf(row: Row, notation: Notation, others: OtherReadings): Entry {
+  const text = textOf(row);
+  const wording = wordingOf(text);
+  const figures = figuresIn(text, notation);
+  const last = figures.at(-1);
+  const topic = topicOf(wording);
+  const other = row.some(({ line }) => others.has(line)) ? textOf(row, others) : '';
+  return {
+    row,
+    text,
+    wording,
+    topic,
+    figures,
+    price:
+      last && (wording.purity > 0.5 || !SENTENCE.test(text.slice(last.end))) ? last : undefined,
+    misreadings: [
+      ...figuresIn(other, notation)
+        .slice(-1)
+        .map((figure) => ({ ...figure, cost: 0.5 })),
+      ...[text, other].flatMap((one) => misreadingsOf(one, notation)),
+    ],
+    inColumn: true,
+  };
+}
+
+const endOf = ({ row }: Entry) => row.at(-1)!.right;
+
+/** Against the nearest prices only, since perspective makes the column drift. */
+function markColumn(entries: readonly Entry[]): Entry[] {
+  const ends = entries.filter(({ price }) => price).map(endOf);
+  let passed = 0;
+  return entries.map((entry) => {
+    const near = ends.slice(Math.max(0, passed - 3), passed + 4).sort((a, b) => b - a);
+    if (entry.price) passed++;
+    return { ...entry, inColumn: endOf(entry) > (near[1] ?? 0) - COLUMN_WIDTH };
+  });
+}
+
+/** "TOTAL" on a row of its own names the bare amount next to it. */
+function lendLabel(entry: Entry, at: number, entries: readonly Entry[]): Entry {
+  if (!entry.price || entry.topic !== 'plain' || entry.wording.letters > 3) return entry;
+  const label = [entries[at - 1], entries[at + 1]].find(
+    (near) => near && !near.price && near.wording.purity > 0.7,
+  );
+  return label
+    ? { ...entry, topic: label.topic, wording: { ...label.wording, purity: 0.6 } }
+    : entry;
+}
+
+export const entriesOf = (
+  rows: readonly Row[],
+  notation: Notation,
+  others: OtherReadings,
+): Entry[] => markColumn(rows.map((row) => entryOf(row, notation, others))).map(lendLabel);

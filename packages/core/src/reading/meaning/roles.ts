@@ -1,0 +1,129 @@
+import type { Minor } from '../../model/types';
+import { multiplierIn, RATE } from '../words/quantity';
+import type { Entry } from './entries';
+import { amountPaidFrom } from './payments';
+import type { Topic } from './topics';
+
+/** What a row does to the sum. A subtotal and a total check it, and a note leaves it alone. */
+export type Act = 'item' | 'reduction' | 'charge' | 'subtotal' | 'total' | 'note';
+
+export interface Role {
+  act: Act;
+  /** Signed. */
+  amount: Minor;
+  /** How surprising the role is: 0 where the row says so, about 6 where it says otherwise. */
+  cost: number;
+  /** A receipt treats like rows alike, so roles that share a habit pay their cost once. */
+  habit?: string;
+}
+
+type Costs = Partial<Record<Act, number>>;
+
+const PLAIN: Costs = { item: 0, subtotal: 2, charge: 2.5, total: 4, reduction: 6, note: 6.5 };
+
+const COSTS: Record<Topic, Costs> = {
+  plain: PLAIN,
+  subtotal: { subtotal: 0, total: 3, note: 4.5, item: 9 },
+  net: { subtotal: 0, note: 0.5, total: 1.5, charge: 3, item: 4 },
+  total: { total: 0, subtotal: 0.2, note: 4.5, charge: 5, item: 9 },
+  due: { total: 0.1, subtotal: 0.5, note: 3, item: 9 },
+  tax: { charge: 0, note: 1.5, subtotal: 2, total: 3, item: 6 },
+  includedTax: { note: 0, charge: 1, subtotal: 1, total: 2 },
+  fee: { charge: 0, item: 0.8, note: 2.5, subtotal: 3, total: 4 },
+  tip: { charge: 0, note: 1, subtotal: 3, total: 4, item: 6 },
+  rounding: { charge: 0, reduction: 0.5, subtotal: 1, total: 1, note: 1.5 },
+  discount: { reduction: 0, note: 1.5, subtotal: 2, item: 3, total: 4 },
+  saved: { note: 0, reduction: 1, item: 4 },
+  void: { reduction: 0, note: 2, item: 3, total: 3 },
+  deposit: { item: 0, charge: 1, note: 3, reduction: 4 },
+  bottleReturn: { reduction: 0, item: 2, note: 3 },
+  tender: { note: 1.5, total: 2, subtotal: 2, item: 5 },
+  change: { note: 1.5, item: 7 },
+  aside: { note: 0, item: 4 },
+};
+
+const mapCosts = (costs: Costs, change: (cost: number, act: Act) => number): Costs =>
+  Object.fromEntries(Object.entries(costs).map(([act, cost]) => [act, change(cost, act as Act)]));
+
+/** A keyword among other words may be part of an item's name. */
+function costsOf({ topic, wording: { purity } }: Entry): Costs {
+  const costs = COSTS[topic];
+  if (topic === 'plain' || purity > 0.75) return costs;
+  const doubted = mapCosts(costs, (cost) => cost + Math.max(0, 2 - 5 * purity));
+  return { ...doubted, item: Math.min(costs.item ?? 9, Math.max(0, 6 * purity - 1.5)) };
+}
+
+/** The row's price times a quantity is a neighbour's price. */
+function isUnitPrice(entry: Entry, near: Entry | undefined): boolean {
+  if (!near?.price) return false;
+  return multiplierIn(`${entry.text} ${near.text}`, entry.figures, near.price.minor) !== null;
+}
+
+/** Why a row that looks like an item may be only a note. */
+function noteRole(entries: readonly Entry[], at: number, cost: number): Role {
+  const entry = entries[at]!;
+  const { text, price, figures, topic, wording, inColumn } = entry;
+  const neighbours = [entries[at - 1], entries[at + 1]];
+  const isRate = figures.length === 1 && RATE.test(text);
+  const excuses: [applies: boolean, cost: number, habit?: string][] = [
+    [true, cost],
+    [['tax', 'discount', 'tip'].includes(topic), cost, wording.phrase],
+    [!inColumn, 1.5, 'off the column'],
+    [isRate, inColumn ? 1.5 : 0, 'rate'],
+    [/^ ?\)/.test(text.slice(price!.end)), 1.5, 'in brackets'],
+    [price!.minor < 0, 3, 'negative'],
+    [
+      neighbours.some((near) => isUnitPrice(entry, near)),
+      isRate || !inColumn ? 0 : 3,
+      'unit price',
+    ],
+    [neighbours.some((near) => near?.price?.minor === price!.minor), 4, 'printed twice'],
+  ];
+  const [, least, habit] = excuses
+    .filter(([applies]) => applies)
+    .reduce((a, b) => (b[1] <= a[1] ? b : a));
+  return { act: 'note', amount: 0, cost: least, ...(habit && { habit: `note ${habit}` }) };
+}
+
+function rolesAt(printed: Minor, { note, ...costs }: Costs, { wording, topic }: Entry): Role[] {
+  const size = Math.abs(printed);
+  const roles = (Object.entries(costs) as [Act, number][]).flatMap(([act, cost]): Role[] => {
+    if (act === 'reduction') {
+      const habit = wording.phrase && { habit: `reduction ${wording.phrase}` };
+      return [{ act, amount: -size, cost: printed < 0 && topic !== 'saved' ? 0 : cost, ...habit }];
+    }
+    if (printed > 0) return [{ act, amount: size, cost }];
+    // The minus may be a dash that leads to the price.
+    const unsigned = { act, amount: size, cost: cost + 3, habit: `dash ${act} ${topic}` };
+    return act === 'item' ? [unsigned] : [{ act, amount: printed, cost }, unsigned];
+  });
+  return size > 0 ? roles : [];
+}
+
+/** Every role that a row could plausibly have. None where it has no amount. */
+export function rolesOf(entries: readonly Entry[], at: number): Role[] {
+  const entry = entries[at]!;
+  const { price, figures, misreadings, inColumn } = entry;
+  const costs = costsOf(entry);
+  const note: Role = price?.minor
+    ? noteRole(entries, at, costs.note!)
+    : { act: 'note', amount: 0, cost: 0 };
+  // Where nothing speaks for counting a row, it stays a note.
+  const reluctance = note.cost === 0 ? 0.3 : 0;
+  const amounts = [
+    ...figures.slice(-3).map((figure) => ({ ...figure, cost: figure === price ? 0 : 2.5 })),
+    ...(inColumn || entry.topic !== 'plain' ? misreadings : []).filter(
+      ({ minor }) => minor !== price?.minor,
+    ),
+  ];
+  const roles = amounts.flatMap(({ minor, cost }) =>
+    rolesAt(minor, costs, entry).map(({ habit, ...role }) => ({
+      ...role,
+      cost: role.cost + cost + reluctance,
+      ...(habit && cost === 0 && { habit }),
+    })),
+  );
+  const paid = amountPaidFrom(entries, at);
+  if (paid) roles.push({ act: 'total', amount: paid, cost: 2.5 });
+  return roles.length > 0 ? [...roles, note] : [];
+}

@@ -1,0 +1,131 @@
+import type { Minor } from '../../model/types';
+import type { Entry } from './entries';
+import { costOfEnding } from './payments';
+import { rolesOf, type Role } from './roles';
+
+/** A row's chosen role. `unmet` marks a subtotal or total that the rows above it do not make. */
+export interface Step {
+  at: number;
+  role: Role;
+  unmet: boolean;
+}
+
+export interface Solution {
+  cost: number;
+  steps: Step[];
+}
+
+const PARTS = ['head', 'items', 'subtotalled', 'charges'] as const;
+type Part = (typeof PARTS)[number];
+
+/** One way to read the rows so far. */
+interface Path {
+  cost: number;
+  part: Part;
+  sum: Minor;
+  /** The sum at the last subtotal: a bill may have one for each seat or department. */
+  checked: Minor;
+  charges: Minor;
+  habits: readonly string[];
+  step?: Step;
+  previous?: Path;
+}
+
+/** The costs of giving up. They cap how far-fetched a reading may be for the sake of adding up. */
+const UNMET = { subtotal: 9, total: 11.5 };
+const NO_TOTAL = 13;
+/** Paths kept from row to row. */
+const BEAM = 96;
+const HABIT_COST = 0.05;
+
+/** What it costs for an act to come in each part of a receipt, and the part that it leads to. */
+function placeOf({ act }: Role, { topic }: Entry, part: Part): [cost: number, next: Part] {
+  switch (act) {
+    case 'item':
+      return [{ head: 0, items: 0, subtotalled: 3, charges: 4 }[part], 'items'];
+    case 'reduction':
+      return part === 'head' ? [2, 'items'] : [0, part];
+    case 'charge':
+      return [
+        part === 'head' ? Infinity : part === 'items' && topic === 'plain' ? 3 : 0,
+        'charges',
+      ];
+    case 'subtotal':
+      return part === 'charges'
+        ? [topic === 'subtotal' ? 1 : 0, part]
+        : [part === 'head' ? Infinity : 0, 'subtotalled'];
+    default:
+      return [0, part];
+  }
+}
+
+function meets({ sum, checked, charges }: Path, { act, amount }: Role): boolean {
+  if (act === 'total') return amount === sum;
+  return (
+    act !== 'subtotal' || amount === sum || amount === sum - checked || amount === sum - charges
+  );
+}
+
+function extend(path: Path, entry: Entry, step: Step): Path {
+  const { role, unmet } = step;
+  const { act, amount, habit } = role;
+  const [placeCost, part] = placeOf(role, entry, path.part);
+  const isCheck = act === 'subtotal' || act === 'total';
+  const usual = habit !== undefined && path.habits.includes(habit);
+  const sum = unmet ? amount : path.sum + (isCheck ? 0 : amount);
+  return {
+    cost:
+      path.cost +
+      placeCost +
+      (usual ? Math.min(HABIT_COST, role.cost) : role.cost) +
+      (isCheck && unmet ? UNMET[act] : 0),
+    part,
+    sum,
+    checked: isCheck ? sum : path.checked,
+    charges: path.charges + (act === 'charge' ? amount : 0),
+    habits: habit === undefined || usual ? path.habits : [...path.habits, habit],
+    step,
+    previous: path,
+  };
+}
+
+function stepsOf(last: Path): Step[] {
+  const steps: Step[] = [];
+  for (let path = last; path.previous; path = path.previous) steps.push(path.step!);
+  return steps.reverse();
+}
+
+/** A beam search, row by row, for the least surprising roles that make the receipt add up. */
+export function solve(entries: readonly Entry[]): Solution {
+  let paths: Path[] = [{ cost: 0, part: 'head', sum: 0, checked: 0, charges: 0, habits: [] }];
+  let best: Path = { ...paths[0]!, cost: Infinity };
+
+  for (const [at, entry] of entries.entries()) {
+    const [leader] = paths;
+    if (!leader) break;
+    const roles = rolesOf(entries, at);
+    if (roles.length === 0) continue;
+    const next = new Map<number, Path>();
+    for (const role of roles) {
+      for (const path of paths) {
+        const unmet = !meets(path, role);
+        // Only what was plainly printed may stand as a total that nothing confirms.
+        if (unmet && (path !== leader || role.amount !== entry.price?.minor)) continue;
+        const extended = extend(path, entry, { at, role, unmet });
+        if (extended.cost >= best.cost) continue;
+        if (role.act === 'total') {
+          if (unmet && entry.topic === 'plain') continue;
+          extended.cost += costOfEnding(entries, at, role.amount);
+          if (extended.cost < best.cost) best = extended;
+        } else {
+          const key = extended.sum * PARTS.length + PARTS.indexOf(extended.part);
+          if (extended.cost < (next.get(key)?.cost ?? Infinity)) next.set(key, extended);
+        }
+      }
+    }
+    paths = [...next.values()].sort((a, b) => a.cost - b.cost).slice(0, BEAM);
+  }
+  const [open] = paths;
+  if (open && open.cost + NO_TOTAL < best.cost) best = { ...open, cost: open.cost + NO_TOTAL };
+  return { cost: best.cost, steps: stepsOf(best) };
+}

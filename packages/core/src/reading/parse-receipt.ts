@@ -1,0 +1,50 @@
+import type { Currency } from '../model/types';
+import { billOf } from './details/bill';
+import { foreignCurrencyOf } from './details/currency';
+import { dateOf } from './details/date';
+import { merchantOf } from './details/merchant';
+import { rowsOf } from './layout/rows';
+import { doubtfulRows } from './meaning/doubts';
+import { entriesOf, textOf, type Entry, type OtherReadings } from './meaning/entries';
+import { solve, type Solution } from './meaning/search';
+import type { Reading, ReadingContext, Recognition, RecognizedLine } from './types';
+import { notationOf } from './words/figures';
+
+export interface Analysis extends Solution {
+  entries: readonly Entry[];
+  foreign: Currency | null;
+}
+
+export function analyse(
+  lines: readonly RecognizedLine[],
+  home: Currency,
+  others: OtherReadings = new Map(),
+): Analysis {
+  const rows = rowsOf(lines);
+  const texts = rows.map((row) => textOf(row));
+  const entriesIn = ({ minorExponent }: Currency) =>
+    entriesOf(rows, notationOf(texts, minorExponent), others);
+  const asHome = entriesIn(home);
+  const foreign = foreignCurrencyOf(asHome, home);
+  const entries = foreign ? entriesIn(foreign) : asHome;
+  return { entries, foreign, ...solve(entries) };
+}
+
+export function readingOf({ entries, steps, foreign }: Analysis, context: ReadingContext): Reading {
+  const texts = entries.map(({ row }) => row.map(({ line }) => line.text).join(' '));
+  const firstItem = steps.find(({ role }) => role.act === 'item')?.at ?? entries.length;
+  return {
+    text: texts.join('\n'),
+    merchant: merchantOf(entries, firstItem),
+    date: dateOf(
+      entries.map(({ text }) => text),
+      { ...context, currency: foreign ?? context.currency },
+    ),
+    ...billOf(entries, steps, doubtfulRows(entries, steps)),
+    ...(foreign && { foreign }),
+  };
+}
+
+/** Recognized boxes to what the editor opens with. */
+export const parseReceipt = ({ lines }: Recognition, context: ReadingContext): Reading =>
+  readingOf(analyse(lines, context.currency), context);

@@ -1,0 +1,100 @@
+import { LIMITS } from '../../model/limits';
+import type { Minor } from '../../model/types';
+import { negatedIf } from '../../money/sum';
+
+/** How one receipt prints money: rupiah have two decimals, yet are printed without them. */
+export interface Notation {
+  printedDecimals: number;
+  minorExponent: number;
+}
+
+/** A number printed as money, and where it stands in its row's text. */
+export interface Figure {
+  minor: Minor;
+  start: number;
+  end: number;
+}
+
+const NUMBER = /[.,]?\d+(?:[.,']\d+)*/g;
+const MEASURE = /^ ?(%|(kg|lbs?|[1i]b|oz|ml|cl|ltr?|gal|[ap]m)\b)|^[/:-]\d/i;
+const MINUS_BEFORE = /(^|[^-\d])- ?([$€£¥]|R[Mp]\.?)? ?$/;
+const MINUS_AFTER = /^ ?€?-(?![-\d]| ?[a-z]{3})|^ ?CR\b/i;
+const LOOKS_LIKE: Record<string, string> = { O: '0', o: '0', D: '0', Q: '0', l: '1', I: '1' };
+
+/** Closes the gaps that recognizers leave inside numbers, and turns "1O.5O" into digits. */
+export const mendNumbers = (text: string): string =>
+  text
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/(\d) ?[·。、] ?(?=\d)/g, '$1.')
+    .replace(/(\d) ?([.,])[.,]? {0,2}(?=\d{2,3}(?![.,]?\d))/g, '$1$2')
+    .replace(/\b[\dOolI]{1,4}[.,][\dOoDQlI]{2,3}\b/g, (number) =>
+      /\d/.test(number) && !/[.,]\d\d\D$|l$/.test(number)
+        ? number.replace(/[a-z]/gi, (letter) => LOOKS_LIKE[letter]!)
+        : number,
+    )
+    .replace(/(\d[.,])--?(?!\d)/g, '$100');
+
+const SHAPES = [0, 1, 2, 3].map(
+  (decimals) =>
+    new RegExp(
+      `^(\\d{1,3}([.,']\\d{2,3})*[.,']\\d{3}|${
+        decimals ? `\\d{0,7})[.,]\\d{${decimals}}` : '[1-9]\\d{0,6}|0)([.,]00)?'
+      }$`,
+    ),
+);
+
+function minorOf(number: string, { printedDecimals, minorExponent }: Notation): Minor | null {
+  if (!SHAPES[printedDecimals]!.test(number)) return null;
+  const digits = (printedDecimals ? number : number.replace(/[.,]00$/, '')).replace(/\D/g, '');
+  const minor = Number(digits + '0'.repeat(minorExponent - printedDecimals));
+  return minor <= LIMITS.amountMinor ? minor : null;
+}
+
+export function figuresIn(text: string, notation: Notation): Figure[] {
+  return [...text.matchAll(NUMBER)].flatMap(({ 0: match, index }) => {
+    // The dot of "Rp.5.000" or of a row of leaders is no decimal mark.
+    const number = minorOf(match, notation) === null ? match.replace(/^[.,]/, '') : match;
+    const minor = minorOf(number, notation);
+    const end = index + match.length;
+    const start = end - number.length;
+    const [before, after] = [text.slice(Math.max(0, start - 7), start), text.slice(end, end + 7)];
+    if (minor === null || MEASURE.test(after) || /(\d[/:]|#)$/.test(before)) return [];
+    const negative = MINUS_BEFORE.test(before) || MINUS_AFTER.test(after);
+    return [{ minor: negatedIf(negative, minor), start, end }];
+  });
+}
+
+export function notationOf(texts: readonly string[], minorExponent: number): Notation {
+  const rowsEndingIn = (pattern: RegExp) => texts.filter((text) => pattern.test(text)).length;
+  const withTwo = rowsEndingIn(/(^|[^\d.])(\d+[.,]\d{3}|\d*)[.,]\d\d\D{0,5}$/);
+  const withThree = rowsEndingIn(/\d[.,]\d{3}\D{0,5}$/);
+  const decimals =
+    minorExponent === 3 && withThree > withTwo
+      ? 3
+      : withTwo > withThree / 2 && minorExponent >= 2
+        ? 2
+        : 0;
+  return { printedDecimals: decimals, minorExponent };
+}
+
+/** How recognizers garble a price at the end of a row, and how far-fetched each repair is. */
+const SLIPS: readonly [garbled: RegExp, repaired: string, cost: number][] = [
+  // A tax letter, or a currency sign, read as one more digit.
+  [/([.,]\d\d)\d(\D{0,3})$/, '$1$2', 1],
+  // The decimal mark read as another sign, or lost.
+  [/(\d)[ :;'-](\d\d\D{0,3})$/, '$1.$2', 1],
+  [/((?:^|[^\d.,])\d{0,3})(\d\d\D{0,3})$/, '$1.$2', 2],
+  // A whole price among prices with decimals.
+  [/((?:^|[^\d.,])\d{1,4})(\D{0,3})$/, '$1.00$2', 2.5],
+  // Two columns run together.
+  [/([.,]\d\d)(\d+[.,]\d\d\D{0,3})$/, '$1 $2', 0.5],
+  // Thousands set off by a space.
+  [/(\d) (\d{3}(?:[.,]\d\d)?\D{0,4})$/, '$1$2', 1],
+];
+
+/** What else the end of a row may have said. Only arithmetic can make one of these count. */
+export const misreadingsOf = (text: string, notation: Notation) =>
+  SLIPS.flatMap(([garbled, repaired, cost]) => {
+    const figure = garbled.test(text) && figuresIn(text.replace(garbled, repaired), notation).pop();
+    return figure ? [{ ...figure, cost }] : [];
+  });
