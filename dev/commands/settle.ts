@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
-import { resolve } from 'node:path';
 import { settle } from '@tallyslip/core';
 import { readPackAsDraft } from '@tallyslip/core/pack';
+import { givenPath } from './options';
 
 /** Reports a failure and goes on, so that one bad pack does not hide the others. */
 function reporting(place: string, work: () => void) {
@@ -16,7 +16,7 @@ function reporting(place: string, work: () => void) {
 const printFigures = (pack: string) => console.log(JSON.stringify(settle(readPackAsDraft(pack))));
 
 function settleFile(file: string) {
-  const bytes = readFileSync(resolve(process.env.INIT_CWD ?? '', file));
+  const bytes = readFileSync(givenPath(file));
   const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   // In one JSON value, "}" is never followed by "{" without a comma.
   const isPackPerLine = /\}[ \t\r]*\n\s*\{/.test(text);

@@ -15,9 +15,9 @@ export const integer = v.pipe(
   v.transform((value) => value + 0),
 );
 
-export const between = (min: number, max: number, base: v.GenericSchema<number> = integer) =>
+export const between = (min: number, max: number) =>
   v.pipe(
-    base,
+    integer,
     v.check((value) => value >= min && value <= max, `from ${min} to ${max}`),
   );
 

@@ -1,3 +1,4 @@
+export * from './copies';
 export * from './ids';
 export * from './manifest';
 export * from './read';

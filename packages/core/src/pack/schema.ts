@@ -54,6 +54,7 @@ const ordered = <T extends Ordered>(item: v.GenericSchema<unknown, T>) =>
 const sortOrder = between(-1e15, 1e15);
 const page = between(1, 1e6);
 const amount = between(-LIMITS.amountMinor, LIMITS.amountMinor);
+const original = { originalMinor: amount };
 const point = record({ x: number, y: number });
 
 const line = recordWith(
@@ -64,15 +65,17 @@ const line = recordWith(
     amountMinor: amount,
     splitMode: oneOf(SPLIT_MODES),
     sortOrder,
-    shares: list(recordWith({ personId: text }, { weight: integer, amountMinor: integer })),
+    shares: list(
+      recordWith({ personId: text }, { weight: integer, amountMinor: integer, ...original }),
+    ),
   },
   {
-    ocrConfidence: between(0, 1, number),
+    ocrConfidence: number,
     page,
     corners: v.strictTuple([point, point, point, point], 'four points'),
     doubtful: flag,
     followsLineId: text,
-    originalMinor: amount,
+    ...original,
   },
 );
 
@@ -87,7 +90,7 @@ const adjustment = v.pipe(
     },
     {
       label,
-      customShares: list(record({ personId: text, amountMinor: integer })),
+      customShares: list(recordWith({ personId: text, amountMinor: integer }, original)),
       onlyLines: recordWith({ lineIds: list(text) }, { basisPoints: integer }),
       originalMinor: between(0, LIMITS.amountMinor),
     },
@@ -106,7 +109,9 @@ const receipt = recordWith(
     sourceKind: oneOf(SOURCE_KINDS),
     reviewState: oneOf(['unreviewed', 'reviewed']),
     sortOrder,
-    payments: list(record({ id, personId: text, amountMinor: v.nullish(integer, null) })),
+    payments: list(
+      recordWith({ id, personId: text, amountMinor: v.nullish(integer, null) }, original),
+    ),
     lines: ordered(line),
     adjustments: list(adjustment),
   },
