@@ -121,6 +121,7 @@ const enterReceipt =
     const source = sourceMime && { ...sourceOf(id, sourceMime), ocrText: `${merchant}\nVISA 4242` };
     const lines = linesFrom(recipe, ledger.people, context.newId);
     const personAt = (place: number) => ledger.people[place % ledger.people.length]!.id;
+    const review = [steady, !leftOut && core.markReviewed];
 
     const edits = [
       core.addReceipt({ id, merchant, date: leftOut === 'date' ? null : recipe.date, ...source }),
@@ -135,9 +136,10 @@ const enterReceipt =
           steps(
             core.setReceiptCurrency(foreign.currencyCode),
             leftOut !== 'conversion' && core.convertReceipt(foreign.chargedMinor),
+            ...review,
           ),
         ),
-      steps(steady, !leftOut && core.markReviewed),
+      steps(...review),
       repaidAfter &&
         core.recordRepayment({
           fromId: personAt(repaidAfter.from),

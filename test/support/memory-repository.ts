@@ -1,12 +1,6 @@
 import type { Ledger } from '@tallyslip/core';
+import { idsOf } from '@tallyslip/core/pack';
 import type { Repository } from '@/storage/repository';
-
-const idsIn = ({ settlement, people, receipts }: Ledger) =>
-  [
-    settlement,
-    ...people,
-    ...receipts.flatMap((one) => [one, ...one.payments, ...one.lines, ...one.adjustments]),
-  ].map(({ id }) => id);
 
 const copyOf = (ledger: Ledger): Ledger => JSON.parse(JSON.stringify(ledger));
 const ascending = (a: string, b: string) => Number(a > b) - Number(a < b);
@@ -16,7 +10,7 @@ export function memoryRepository(): Repository {
   const without = (settlementId: string) =>
     stored.filter(({ settlement }) => settlement.id !== settlementId);
   const store = (ledgers: Ledger[]) => {
-    const ids = ledgers.flatMap(idsIn);
+    const ids = ledgers.flatMap(idsOf);
     if (new Set(ids).size < ids.length) throw new Error('An id is taken.');
     stored = ledgers;
   };
@@ -40,7 +34,7 @@ export function memoryRepository(): Repository {
     deleteSettlement: async (settlementId) => store(without(settlementId)),
     deleteAll: async () => store([]),
     async takenIds(ids) {
-      const taken = new Set(stored.flatMap(idsIn));
+      const taken = new Set(stored.flatMap(idsOf));
       return new Set(ids.filter((id) => taken.has(id)));
     },
     sourcePaths: async () =>

@@ -48,6 +48,7 @@ const MIGRATIONS = [
     receiptId TEXT NOT NULL REFERENCES receipts ON DELETE CASCADE,
     personId TEXT NOT NULL REFERENCES people,
     amountMinor INTEGER CHECK (amountMinor > 0),
+    originalMinor INTEGER,
     position INTEGER NOT NULL
   ) STRICT;
   CREATE INDEX payments_receipt ON payments (receiptId);
@@ -76,6 +77,7 @@ const MIGRATIONS = [
     personId TEXT NOT NULL REFERENCES people,
     weight INTEGER CHECK (weight >= 1),
     amountMinor INTEGER,
+    originalMinor INTEGER,
     position INTEGER NOT NULL,
     PRIMARY KEY (lineId, personId)
   ) STRICT, WITHOUT ROWID;
@@ -99,6 +101,7 @@ const MIGRATIONS = [
     adjustmentId TEXT NOT NULL REFERENCES adjustments ON DELETE CASCADE,
     personId TEXT NOT NULL REFERENCES people,
     amountMinor INTEGER NOT NULL CHECK (amountMinor >= 0),
+    originalMinor INTEGER,
     position INTEGER NOT NULL,
     PRIMARY KEY (adjustmentId, personId)
   ) STRICT, WITHOUT ROWID;

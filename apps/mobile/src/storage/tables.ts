@@ -39,7 +39,7 @@ export const TABLES = {
   payments: table(
     'payments',
     'id',
-    'receiptId personId amountMinor position',
+    'receiptId personId amountMinor originalMinor position',
     `${OF_RECEIPTS} ORDER BY position`,
   ),
   lineItems: table(
@@ -52,7 +52,7 @@ export const TABLES = {
   lineShares: table(
     'lineShares',
     'lineId personId',
-    'weight amountMinor position',
+    'weight amountMinor originalMinor position',
     `lineId IN (SELECT id FROM lineItems WHERE ${OF_RECEIPTS}) ORDER BY position`,
   ),
   adjustments: table(
@@ -64,7 +64,7 @@ export const TABLES = {
   adjustmentShares: table(
     'adjustmentShares',
     'adjustmentId personId',
-    'amountMinor position',
+    'amountMinor originalMinor position',
     `adjustmentId IN (SELECT id FROM adjustments WHERE ${OF_RECEIPTS}) ORDER BY position`,
   ),
   snapshots: table(

@@ -1,8 +1,16 @@
 import { breakdownOf } from '../calc/breakdown';
-import { byRank, ranksOf, reduces, unallocated } from '../calc/split';
+import { byRank, ranksOf, reduces, unallocated, type Ranks } from '../calc/split';
 import { ensure } from '../errors';
 import { adjustmentName } from '../model/labels';
-import type { Adjustment, Currency, Ledger, Minor, Person, Receipt } from '../model/types';
+import type {
+  Adjustment,
+  Convertible,
+  Currency,
+  Ledger,
+  Minor,
+  Person,
+  Receipt,
+} from '../model/types';
 import { allocate } from '../money/allocate';
 import { currencyOf } from '../money/currencies';
 import { negatedIf, sumOf } from '../money/sum';
@@ -14,32 +22,56 @@ export const isConverted = ({ foreign }: Receipt): boolean => foreign?.totalMino
 export const workingCurrency = (receipt: Receipt, { settlement }: Ledger): Currency =>
   receipt.foreign && !isConverted(receipt) ? receipt.foreign : settlement;
 
-/** Set amounts keep their proportions when what they divide changes size. */
-function rescaled<T extends { personId: string; amountMinor?: Minor | null }>(
+type Entry = Convertible & { amountMinor?: Minor | null };
+
+/** Changes everything on a receipt that can hold an amount. */
+function mapEntries(receipt: Receipt, change: <T extends Entry>(entry: T) => T): Receipt {
+  return {
+    ...receipt,
+    payments: receipt.payments.map(change),
+    lines: receipt.lines.map((line) => change({ ...line, shares: line.shares.map(change) })),
+    adjustments: receipt.adjustments.map(({ customShares, ...adjustment }) =>
+      change({ ...adjustment, ...(customShares && { customShares: customShares.map(change) }) }),
+    ),
+  };
+}
+
+/**
+ * Set amounts keep their proportions when what they divide changes size. The originals give those
+ * where there are any, so that no rounding builds up.
+ */
+function rescaled<T extends Entry & { personId: string }>(
   entries: readonly T[],
   whole: Minor,
-  people: readonly Person[],
+  ranks: Ranks,
 ): readonly T[] {
-  const ordered = byRank(entries, ranksOf(people));
-  const weights = ordered.map(({ amountMinor }) => Math.abs(amountMinor ?? 0));
-  if (sumOf(weights, (weight) => weight) === 0) return entries;
-  return allocate(whole, weights).map(({ amountMinor }, at) => ({ ...ordered[at]!, amountMinor }));
+  const ordered = byRank(entries, ranks);
+  const weights = ordered.map((one) => Math.abs(one.originalMinor ?? one.amountMinor ?? 0));
+  if (weights.every((weight) => weight === 0)) return entries;
+  const portions = allocate(whole, weights);
+  return entries.map((one) => ({
+    ...one,
+    amountMinor: portions[ordered.indexOf(one)]!.amountMinor,
+  }));
 }
 
 /** The receipt with new amounts: its lines' and then its adjustments', signed. */
 function withAmounts(receipt: Receipt, amounts: Minor[], people: readonly Person[]): Receipt {
+  const ranks = ranksOf(people);
   const total = sumOf(amounts, (amount) => amount);
   const lines = receipt.lines.map((line, at) => {
     const amountMinor = amounts[at]!;
-    return { ...line, amountMinor, shares: rescaled(line.shares, amountMinor, people) };
+    return { ...line, amountMinor, shares: rescaled(line.shares, amountMinor, ranks) };
   });
   const adjustments = receipt.adjustments.map(({ customShares, ...adjustment }, at) => {
     const value = Math.abs(amounts[lines.length + at]!);
-    const shares = customShares && { customShares: rescaled(customShares, value, people) };
+    const shares = customShares && { customShares: rescaled(customShares, value, ranks) };
     return { ...adjustment, value, ...shares };
   });
-  const payments = rescaled(receipt.payments, Math.abs(total), people).filter(
-    ({ amountMinor }) => amountMinor !== 0,
+  const payments = rescaled(receipt.payments, Math.abs(total), ranks);
+  ensure(
+    payments.every(({ amountMinor }) => amountMinor !== 0),
+    'That would leave one of the payers with nothing paid. Check the amount and who paid.',
   );
   return { ...receipt, printedTotalMinor: total, lines, adjustments, payments };
 }
@@ -77,13 +109,13 @@ function keepOriginals(receipt: Receipt, foreign: Currency, people: readonly Per
       problems.every(({ kind }) => kind !== 'payments'),
     `Make the custom shares and the payments add up in ${code} first.`,
   );
+  const kept = mapEntries(receipt, (entry) =>
+    typeof entry.amountMinor === 'number' ? { ...entry, originalMinor: entry.amountMinor } : entry,
+  );
   return {
-    ...receipt,
+    ...kept,
     foreign: { ...foreign, totalMinor: computedTotalMinor },
-    lines: receipt.lines.map((line) => ({ ...line, originalMinor: line.amountMinor })),
-    adjustments: receipt.adjustments.map((one, at) =>
-      asOriginal(one, adjustments[at]!.amountMinor),
-    ),
+    adjustments: kept.adjustments.map((one, at) => asOriginal(one, adjustments[at]!.amountMinor)),
   };
 }
 
@@ -93,6 +125,7 @@ export const convertReceipt =
   (receipt, { people }) => {
     ensure(receipt.foreign, 'Choose the receipt’s own currency first.');
     ensure(chargedMinor > 0, 'The amount charged must be more than 0.');
+    // A new `foreign` is how `editReceipt` tells a conversion from amounts being typed over.
     const original = isConverted(receipt)
       ? { ...receipt, foreign: { ...receipt.foreign } }
       : keepOriginals(receipt, receipt.foreign, people);
@@ -105,31 +138,23 @@ export const convertReceipt =
 export const undoConversion: ReceiptEdit = (receipt, { people }) => {
   if (receipt.foreign?.totalMinor === undefined) return receipt;
   const { totalMinor, ...foreign } = receipt.foreign;
-  const { lines, adjustments, ...rest } = withAmounts(receipt, originalsOf(receipt), people);
-  return {
-    ...rest,
-    foreign,
-    lines: lines.map(({ originalMinor, ...line }) => line),
-    adjustments: adjustments.map(({ originalMinor, ...adjustment }) => adjustment),
-  };
+  const restored = { ...withAmounts(receipt, originalsOf(receipt), people), foreign };
+  return mapEntries(restored, (entry) => {
+    const { originalMinor, ...rest } = entry;
+    return rest as typeof entry;
+  });
 };
 
 function mapAmounts(receipt: Receipt, change: (amount: Minor) => Minor): Receipt {
-  const changed = <T extends { amountMinor?: Minor | null }>(entry: T): T =>
-    typeof entry.amountMinor === 'number'
-      ? { ...entry, amountMinor: change(entry.amountMinor) }
-      : entry;
-  const { printedTotalMinor } = receipt;
+  const { printedTotalMinor, adjustments, ...rest } = mapEntries(receipt, (entry) =>
+    entry.amountMinor ? { ...entry, amountMinor: change(entry.amountMinor) } : entry,
+  );
   return {
-    ...receipt,
-    printedTotalMinor: printedTotalMinor === null ? null : change(printedTotalMinor),
-    payments: receipt.payments.map(changed),
-    lines: receipt.lines.map((line) => changed({ ...line, shares: line.shares.map(changed) })),
-    adjustments: receipt.adjustments.map((adjustment) => ({
-      ...adjustment,
-      ...(adjustment.inputType === 'amount' && { value: change(adjustment.value) }),
-      ...(adjustment.customShares && { customShares: adjustment.customShares.map(changed) }),
-    })),
+    ...rest,
+    printedTotalMinor: printedTotalMinor && change(printedTotalMinor),
+    adjustments: adjustments.map((one) =>
+      one.inputType === 'amount' ? { ...one, value: change(one.value) } : one,
+    ),
   };
 }
 

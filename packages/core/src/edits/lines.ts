@@ -1,21 +1,27 @@
 import { dequal } from 'dequal';
 import { nextSortOrder, upsert } from '../model/order';
 import { tidyText } from '../model/text';
-import type { Line } from '../model/types';
+import type { Line, LineShare } from '../model/types';
 import type { ReceiptEdit } from './receipts';
 
 type LineSplit = Pick<Line, 'splitMode' | 'shares'>;
 export type LineEntry = Pick<Line, 'id' | 'description' | 'quantity' | 'amountMinor'> & LineSplit;
 
-const byPerson = ({ shares }: LineSplit) => new Map(shares.map((one) => [one.personId, one]));
+/** Only what the mode uses, so that nothing lingers from another mode or another currency. */
+const entered = ({ splitMode, shares }: LineSplit): LineShare[] =>
+  shares.map(({ personId, weight = 1, amountMinor = 0 }) => ({
+    personId,
+    ...(splitMode === 'customWeight' && { weight }),
+    ...(splitMode === 'customAmount' && { amountMinor }),
+  }));
+
+const byPerson = (split: LineSplit) => new Map(entered(split).map((one) => [one.personId, one]));
 
 /** A coupon that is given people of its own stops following its item. */
-function withSplit(line: Line, { splitMode, shares }: LineSplit): Line {
-  const same =
-    splitMode === line.splitMode && dequal(byPerson(line), byPerson({ splitMode, shares }));
-  if (same) return line;
+function withSplit(line: Line, split: LineSplit): Line {
+  if (split.splitMode === line.splitMode && dequal(byPerson(line), byPerson(split))) return line;
   const { followsLineId, ...alone } = line;
-  return { ...alone, splitMode, shares };
+  return { ...alone, splitMode: split.splitMode, shares: entered(split) };
 }
 
 const equalAmong = (personIds: readonly string[]): LineSplit => ({
@@ -25,13 +31,13 @@ const equalAmong = (personIds: readonly string[]): LineSplit => ({
 
 /** Adds a line, or changes the one with that id. Having been looked at, it is no longer in doubt. */
 export const saveLine =
-  ({ splitMode, shares, ...entry }: LineEntry): ReceiptEdit =>
+  ({ id, description, quantity, amountMinor, ...split }: LineEntry): ReceiptEdit =>
   (receipt) => {
-    const { doubtful, ocrConfidence, ...existing }: Line = receipt.lines.find(
-      ({ id }) => id === entry.id,
-    ) ?? { ...entry, splitMode, shares, sortOrder: nextSortOrder(receipt.lines) };
-    const line = { ...existing, ...entry, description: tidyText(entry.description) };
-    return { ...receipt, lines: upsert(receipt.lines, withSplit(line, { splitMode, shares })) };
+    const entry = { id, description: tidyText(description), quantity, amountMinor };
+    const added: Line = { ...entry, ...equalAmong([]), sortOrder: nextSortOrder(receipt.lines) };
+    const { doubtful, ocrConfidence, ...line } =
+      receipt.lines.find((one) => one.id === id) ?? added;
+    return { ...receipt, lines: upsert(receipt.lines, withSplit({ ...line, ...entry }, split)) };
   };
 
 export const removeLine =
@@ -60,7 +66,7 @@ function painted(line: Line, brush: readonly string[]): LineSplit {
   if (brush.length !== 1 || personId === undefined) return equalAmong(remove ? [] : brush);
   const shares = remove
     ? line.shares.filter((share) => share.personId !== personId)
-    : [...line.shares, { personId, weight: 1 }];
+    : [...line.shares, { personId }];
   // Weights still mean something with one person more or fewer. Set amounts do not.
   return line.splitMode === 'customWeight' && shares.length > 0
     ? { splitMode: 'customWeight', shares }

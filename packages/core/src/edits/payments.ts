@@ -7,9 +7,10 @@ export const setPayments =
   (payers: readonly Omit<Payment, 'id'>[]): ReceiptEdit =>
   (receipt, _ledger, { newId }) => ({
     ...receipt,
-    payments: payers.map((payer) => ({
-      id: receipt.payments.find(({ personId }) => personId === payer.personId)?.id ?? newId(),
-      ...payer,
+    payments: payers.map(({ personId, amountMinor }) => ({
+      id: receipt.payments.find((payment) => payment.personId === personId)?.id ?? newId(),
+      personId,
+      amountMinor,
     })),
   });
 

@@ -3,12 +3,12 @@ import { tidyText } from '../model/text';
 import type { Reading } from '../reading/types';
 import type { ReceiptEdit } from './receipts';
 
-const cut = (text: string, limit: number) => [...tidyText(text)].slice(0, limit).join('');
+const cut = (text: string, limit: number) => [...tidyText(text)].slice(0, limit).join('').trim();
 
 /** Fills a receipt from its source. What the organizer has entered meanwhile is never replaced. */
 export const fillFromReading =
   (reading: Reading): ReceiptEdit =>
-  (receipt, _ledger, { newId }) => {
+  (receipt, { settlement }, { newId }) => {
     const described = {
       ...receipt,
       ocrText: reading.text,
@@ -19,9 +19,11 @@ export const fillFromReading =
     if (lines.length + adjustments.length > 0 || printedTotalMinor !== null) return described;
 
     const ids = reading.lines.map(() => newId());
+    const { foreign: chosen, ...rest } = described;
+    const { currencyCode, minorExponent } = reading.foreign ?? chosen ?? settlement;
     return {
-      ...described,
-      ...(reading.foreign && { foreign: reading.foreign }),
+      ...rest,
+      ...(currencyCode !== settlement.currencyCode && { foreign: { currencyCode, minorExponent } }),
       printedTotalMinor: reading.totalMinor,
       lines: reading.lines.map(({ followsIndex, description, ...line }, sortOrder) => ({
         ...line,

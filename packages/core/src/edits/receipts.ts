@@ -71,11 +71,12 @@ export const editReceipt =
     const changed = derive(change(before, ledger, context), people);
     if (dequal(changed, before)) return ledger;
     const unreviewed: Receipt = { ...changed, reviewState: 'unreviewed' };
-    checkReceipt(unreviewed, people, before);
     keepConversion(before, unreviewed, people);
+    checkReceipt(unreviewed, people, before);
     const reviewed =
       changed.reviewState === 'reviewed' &&
-      dequal(moneyOf(before, people), moneyOf(unreviewed, people));
+      (before.reviewState === 'unreviewed' ||
+        dequal(moneyOf(before, people), moneyOf(unreviewed, people)));
     if (reviewed) checkReceipt(changed, people, unreviewed);
     return { ...ledger, receipts: upsert(ledger.receipts, reviewed ? changed : unreviewed) };
   };

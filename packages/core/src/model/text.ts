@@ -25,12 +25,18 @@ export function validTitle(text: string): string {
   return title;
 }
 
-// Upper case in between, so that "ß" and "ss" fold together.
-const nameKey = (name: string) => name.normalize('NFKC').toLowerCase().toUpperCase();
+/** What a name looks like. Lower case and then upper folds "ẞ", "ß" and "ss" together. */
+const nameKey = (name: string) =>
+  name
+    .replace(/\p{Cf}/gu, '')
+    .normalize('NFKC')
+    .trim()
+    .toLowerCase()
+    .toUpperCase();
 
 export function validName(text: string, others: readonly Pick<Person, 'name'>[]): string {
   const name = limitedText(text, 'A name', LIMITS.nameLength);
-  ensure(name, 'Enter a name.');
+  ensure(nameKey(name), 'Enter a name.');
   const twin = others.find((other) => nameKey(other.name) === nameKey(name));
   ensure(!twin, `${twin?.name} is already here. Add an initial to tell them apart.`);
   return name;

@@ -24,7 +24,12 @@ export interface Person extends Ordered {
   name: string;
 }
 
-export interface Payment {
+export interface Convertible {
+  /** What it was in the receipt's own currency, once the receipt is converted. */
+  originalMinor?: Minor;
+}
+
+export interface Payment extends Convertible {
   id: string;
   personId: string;
   /** Always positive. Null for a sole payer while the total is unknown or zero. */
@@ -43,13 +48,13 @@ export type Corners = readonly [Point, Point, Point, Point];
 export const SPLIT_MODES = ['equal', 'customAmount', 'customWeight'] as const;
 export type SplitMode = (typeof SPLIT_MODES)[number];
 
-export interface LineShare {
+export interface LineShare extends Convertible {
   personId: string;
   weight?: number;
   amountMinor?: Minor;
 }
 
-export interface Line extends Ordered {
+export interface Line extends Ordered, Convertible {
   description: string;
   quantity: number;
   amountMinor: Minor;
@@ -62,8 +67,6 @@ export interface Line extends Ordered {
   doubtful?: boolean;
   /** An item's own coupon or deposit takes that item's people until it is given others. */
   followsLineId?: string;
-  /** The amount in the receipt's own currency, once the receipt is converted. */
-  originalMinor?: Minor;
 }
 
 export const ADJUSTMENT_KINDS = ['tax', 'tip', 'fee', 'discount', 'refund'] as const;
@@ -71,12 +74,12 @@ export type AdjustmentKind = (typeof ADJUSTMENT_KINDS)[number];
 
 export const ALLOCATIONS = ['proportional', 'equal', 'custom'] as const;
 
-export interface CustomShare {
+export interface CustomShare extends Convertible {
   personId: string;
   amountMinor: Minor;
 }
 
-export interface Adjustment {
+export interface Adjustment extends Convertible {
   id: string;
   kind: AdjustmentKind;
   /** What the receipt calls it, such as "City tax". */
@@ -88,8 +91,6 @@ export interface Adjustment {
   customShares?: readonly CustomShare[];
   /** The lines from which `customShares` (and with a rate, `value`) are worked out again. */
   onlyLines?: { lineIds: readonly string[]; basisPoints?: number };
-  /** The magnitude in the receipt's own currency, once the receipt is converted. */
-  originalMinor?: Minor;
 }
 
 export const SOURCE_KINDS = ['camera', 'photos', 'files', 'manual'] as const;

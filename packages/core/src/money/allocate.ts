@@ -15,22 +15,22 @@ export interface Portion {
 export function allocate(amount: Minor, weights: readonly number[]): Portion[] {
   const signedTotal = sumOf(weights, (weight) => weight);
   const total = BigInt(Math.abs(signedTotal));
-  let unitsLeft = Math.abs(amount);
-  const factor = BigInt(negatedIf(signedTotal < 0, unitsLeft));
+  let unitsLeft = BigInt(Math.abs(amount));
+  const factor = signedTotal < 0 ? -unitsLeft : unitsLeft;
   const remainders: number[] = [];
 
   const portions = weights.map((weight) => {
     const product = factor * BigInt(weight);
     const remainder = product % total;
     // BigInt division truncates, so a negative share needs one less to be a true floor.
-    const floor = Number(product / total) - (remainder < 0n ? 1 : 0);
+    const floor = remainder < 0n ? product / total - 1n : product / total;
     remainders.push(Number(remainder < 0n ? remainder + total : remainder));
     unitsLeft -= floor;
-    return { amountMinor: negatedIf(amount < 0, floor), leftover: false };
+    return { amountMinor: negatedIf(amount < 0, Number(floor)), leftover: false };
   });
 
   // Picking beats sorting here: a line has few people and fewer units left.
-  for (; unitsLeft > 0; unitsLeft--) {
+  for (; unitsLeft > 0n; unitsLeft--) {
     const largest = remainders.indexOf(Math.max(...remainders));
     const portion = portions[largest]!;
     portion.amountMinor += Math.sign(amount);

@@ -37,7 +37,10 @@ function checkLine(line: Line, known: Ids) {
     else ensure(weight === undefined, 'Only a split by weights has weights.');
     if (line.splitMode === 'customAmount') {
       checkAmount(amountMinor);
-      ensure(amountMinor * line.amountMinor >= 0, 'A share must have the sign of its line.');
+      ensure(
+        negatedIf(line.amountMinor < 0, amountMinor) >= 0,
+        'A share must have the sign of its line.',
+      );
     }
   }
 }
