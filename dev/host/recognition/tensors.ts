@@ -19,52 +19,44 @@ export const DETECTION: Scaling = { mean: [0.485, 0.456, 0.406], deviation: [0.2
 export const RECOGNITION: Scaling = { mean: [0.5, 0.5, 0.5], deviation: [0.5, 0.5, 0.5] };
 
 const samplesAlong = (x: number, y: number) => Math.max(1, Math.ceil(Math.hypot(x, y) / 2));
+const mix = (from: number, to: number, share: number) => from + (to - from) * share;
+
+/** Adds to `sum` the page's colour at a point, mixed from the four pixels around it. */
+function addSample(sum: Float64Array, { data, width, height }: Pixels, atX: number, atY: number) {
+  const x = Math.min(width - 1, Math.max(0, atX - 0.5));
+  const y = Math.min(height - 1, Math.max(0, atY - 0.5));
+  const left = x | 0;
+  const top = y | 0;
+  const right = x > left ? 3 : 0;
+  const below = y > top ? 3 * width : 0;
+  for (let channel = 0, at = 3 * (top * width + left); channel < 3; channel++, at++) {
+    const upper = mix(data[at]!, data[at + right]!, x - left);
+    const lower = mix(data[at + below]!, data[at + below + right]!, x - left);
+    sum[channel]! += mix(upper, lower, y - top);
+  }
+}
 
 /** The crop as a network takes it: a blue, a green and a red plane. */
 export function cropTensor(page: Pixels, crop: Crop, { mean, deviation }: Scaling): Float32Array {
-  const { data } = page;
-  const { acrossX, acrossY, downX, downY, width, height } = crop;
-  const [lastX, lastY, stride] = [page.width - 1, page.height - 1, page.width * 3];
+  const { x, y, acrossX, acrossY, downX, downY, width, height } = crop;
   const columns = samplesAlong(acrossX, acrossY);
   const rows = samplesAlong(downX, downY);
-  const full = 255 * columns * rows;
-  const plane = width * height;
-  const tensor = new Float32Array(3 * plane);
+  const white = 255 * columns * rows;
+  const tensor = new Float32Array(3 * width * height);
+  const sum = new Float64Array(3);
 
-  for (let top = 0, at = 0; top < height; top++) {
-    for (let left = 0; left < width; left++, at++) {
-      let red = 0;
-      let green = 0;
-      let blue = 0;
-      for (let row = 0; row < rows; row++) {
-        const v = top + (row + 0.5) / rows;
-        for (let column = 0; column < columns; column++) {
-          const u = left + (column + 0.5) / columns;
-          const x = Math.min(lastX, Math.max(0, crop.x + u * acrossX + v * downX - 0.5));
-          const y = Math.min(lastY, Math.max(0, crop.y + u * acrossY + v * downY - 0.5));
-          const wholeX = x | 0;
-          const wholeY = y | 0;
-          const nw = wholeY * stride + wholeX * 3;
-          const ne = wholeX < lastX ? nw + 3 : nw;
-          const sw = wholeY < lastY ? nw + stride : nw;
-          const se = sw + ne - nw;
-          const ofSe = (x - wholeX) * (y - wholeY);
-          const ofNe = x - wholeX - ofSe;
-          const ofSw = y - wholeY - ofSe;
-          const ofNw = 1 - ofNe - ofSw - ofSe;
-          const mix = (i: number) =>
-            data[nw + i]! * ofNw +
-            data[ne + i]! * ofNe +
-            data[sw + i]! * ofSw +
-            data[se + i]! * ofSe;
-          red += mix(0);
-          green += mix(1);
-          blue += mix(2);
+  for (let top = 0; top < height; top++) {
+    for (let left = 0; left < width; left++) {
+      for (let v = top + 0.5 / rows; v < top + 1; v += 1 / rows) {
+        for (let u = left + 0.5 / columns; u < left + 1; u += 1 / columns) {
+          addSample(sum, page, x + u * acrossX + v * downX, y + u * acrossY + v * downY);
         }
       }
-      tensor[at] = (blue / full - mean[0]) / deviation[0];
-      tensor[plane + at] = (green / full - mean[1]) / deviation[1];
-      tensor[2 * plane + at] = (red / full - mean[2]) / deviation[2];
+      for (let plane = 0; plane < 3; plane++) {
+        tensor[(plane * height + top) * width + left] =
+          (sum[2 - plane]! / white - mean[plane]!) / deviation[plane]!;
+        sum[2 - plane] = 0;
+      }
     }
   }
   return tensor;
