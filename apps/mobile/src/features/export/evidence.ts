@@ -1,0 +1,68 @@
+import { UserError } from '@tallyslip/core';
+import type { Evidence, Report, SourcePage } from '@tallyslip/core/report';
+import type { Job } from './job';
+
+const MOST_PAGES = 20;
+/** About 170 dots to the inch on a full page. */
+const PAGE_BOX = { maxWidth: 1600, maxHeight: 1600 };
+/** A long receipt would come out too narrow in that box, so it is drawn by its width instead. */
+const ROLL_BOX = { maxWidth: 720, maxHeight: 12_000 };
+/** So that thirty photos stay under the 10 MB that mail takes. */
+const MOST_BYTES = 300_000;
+const QUALITIES = [0.6, 0.4, 0.25] as const;
+
+async function drawPage({ services, temporary }: Job, sourceUri: string, page: number) {
+  async function draw(box: typeof PAGE_BOX, quality: number): Promise<SourcePage> {
+    const image = await services.pages.render(sourceUri, { page, quality, ...box });
+    return { ...image, page, bytes: (await services.files.size(temporary(image.uri))) ?? 0 };
+  }
+
+  const [best, ...lesser] = QUALITIES;
+  let picture = await draw(PAGE_BOX, best);
+  const isRoll = picture.width < ROLL_BOX.maxWidth && picture.height >= PAGE_BOX.maxHeight - 1;
+  if (isRoll) picture = await draw(ROLL_BOX, best);
+  for (const quality of lesser) {
+    if (picture.bytes > MOST_BYTES) picture = await draw(isRoll ? ROLL_BOX : PAGE_BOX, quality);
+  }
+  return picture;
+}
+
+async function stateOf({ services }: Job, uri: string, sha256: string | undefined) {
+  if ((await services.files.size(uri)) === null) return 'missing';
+  return (await services.sha256(await services.files.read(uri))) === sha256 ? 'shown' : 'changed';
+}
+
+/** Checks each source against its hash and draws its pages, one image at a time. */
+export async function gatherEvidence(
+  job: Job,
+  { receipts }: Report,
+  withheldIds: readonly string[],
+): Promise<Evidence[]> {
+  async function examine({ receipt, number }: Report['receipts'][number], fraction: number) {
+    const { id, sourcePath, sourceSha256, sourceKind, sourcePages = 1 } = receipt;
+    const pages: SourcePage[] = [];
+    const found = (state: Evidence['state']): Evidence => ({ receipt, number, state, pages });
+    if (!sourcePath) return found(sourceKind === 'manual' ? 'none' : 'notIncluded');
+    if (withheldIds.includes(id)) return found('withheld');
+
+    const uri = job.services.files.documentUri(sourcePath);
+    const state = await stateOf(job, uri, sourceSha256);
+    if (state !== 'shown') return found(state);
+    try {
+      for (let page = 1; page <= Math.min(sourcePages, MOST_PAGES); page++) {
+        job.step(`Adding the source of ${number}…`, fraction);
+        pages.push(await drawPage(job, uri, page));
+      }
+      return found('shown');
+    } catch (error) {
+      if (error instanceof UserError) return found('unreadable');
+      throw error;
+    }
+  }
+
+  const evidence: Evidence[] = [];
+  for (const numbered of receipts) {
+    evidence.push(await examine(numbered, evidence.length / receipts.length));
+  }
+  return evidence;
+}
