@@ -2,11 +2,12 @@ import { useTransition } from 'react';
 import { createRoot } from 'react-dom/client';
 import { useStore } from 'zustand';
 import { orShowFailure } from '@/state/failures';
+import { SAMPLES, type Sample } from '../samples/receipts';
 import { services } from '../stand-ins/services';
 import { switches } from '../stand-ins/switches';
 import './panel.css';
-import { SAMPLE_URLS } from './sample-receipts';
 import { addSampleTrip } from './sample-trip';
+import { urlOf } from './sample-urls';
 import { Switch } from './switch';
 
 function SampleTripButton() {
@@ -23,21 +24,21 @@ function SampleTripButton() {
   );
 }
 
-function SampleReceipts() {
-  const chosen = useStore(switches, ({ nextSample }) => nextSample);
+function SampleButton({ sample }: { sample: Sample }) {
+  const url = urlOf(sample);
+  const isChosen = useStore(switches, ({ nextSample }) => nextSample === url);
   return (
-    <div className="samples">
-      {[...SAMPLE_URLS].map(([name, url]) => (
-        <button
-          key={name}
-          aria-pressed={url === chosen}
-          onClick={() => switches.setState({ nextSample: url === chosen ? null : url })}
-        >
-          {name.endsWith('.pdf') ? <b aria-hidden>PDF</b> : <img src={url} alt="" loading="lazy" />}
-          {name}
-        </button>
-      ))}
-    </div>
+    <button
+      aria-pressed={isChosen}
+      onClick={() => switches.setState({ nextSample: isChosen ? null : url })}
+    >
+      {sample.file.endsWith('.pdf') ? (
+        <b aria-hidden>PDF</b>
+      ) : (
+        <img src={url} alt="" loading="lazy" />
+      )}
+      {sample.file}
+    </button>
   );
 }
 
@@ -52,7 +53,11 @@ export function showPanel() {
         Choose one, and the app’s next Camera, Photos or Files gives it. With none chosen, they ask
         for a file.
       </p>
-      <SampleReceipts />
+      <div className="samples">
+        {SAMPLES.map((sample) => (
+          <SampleButton key={sample.file} sample={sample} />
+        ))}
+      </div>
       <h3>Make trouble</h3>
       <Switch name="cameraDenied" />
       <Switch name="photosDenied" />

@@ -7,11 +7,11 @@
     <link rel="icon" href="data:," />
   </head>
   <body>
-    <main id="root" class="screen">
+    <div id="root" class="screen">
       <div id="second-tab" class="notice" hidden>
         <h1>Tallyslip is open in another tab</h1>
         <p>A browser lets one tab at a time open the database. Close the other to go on here.</p>
       </div>
-    </main>
+    </div>
   </body>
 </html>

@@ -44,6 +44,8 @@ export async function keepInCache(blob: Blob): Promise<string> {
   return uri;
 }
 
+export const copyToCache = async (url: string) => keepInCache(await (await fetch(url)).blob());
+
 export const files: FileStore = {
   documentUri: (path) => `${ROOT}documents/${path}`,
   cacheUri: (path) => `${ROOT}cache/${path}`,

@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import type { Picker } from '@/platform/services';
 import { Overlay, present } from '../page/overlay';
 import { Switch } from '../page/switch';
-import { keepInCache } from './files';
+import { copyToCache } from './files';
 import { switches } from './switches';
 
 export const picker: Picker = {
@@ -16,7 +16,7 @@ export const picker: Picker = {
         : ((await getDocumentAsync({ base64: false })).assets?.[0] ?? 'cancelled');
     if (typeof picked === 'string') return picked;
     switches.setState({ nextSample: null });
-    return { uri: await keepInCache(await (await fetch(picked.uri)).blob()) };
+    return { uri: await copyToCache(picked.uri) };
   },
 
   recoverPending: async () => null,
