@@ -61,12 +61,22 @@ export async function commit(
 export const changeLedger = (session: Session, settlementId: string, edit: Edit) =>
   session.inTurn(() => commit(session, settlementId, edit));
 
-export function changeReceipt(session: Session, address: ReceiptAddress, change: ReceiptEdit) {
+/** Changes in a row with the same `undoGroup`, such as keystrokes in one field, undo as one. */
+export function changeReceipt(
+  session: Session,
+  address: ReceiptAddress,
+  change: ReceiptEdit,
+  undoGroup?: string,
+) {
   const { settlementId, receiptId } = address;
-  const remember = (before: Ledger) =>
-    [...session.store.getState().undoable, ...before.receipts]
-      .filter(({ id }) => id === receiptId)
-      .slice(-UNDO_STEPS);
+  const remember = ({ receipts }: Ledger) => {
+    const steps = session.store
+      .getState()
+      .undoable.filter(({ receipt }) => receipt.id === receiptId);
+    const receipt = receipts.find(({ id }) => id === receiptId);
+    const continues = undoGroup !== undefined && steps[steps.length - 1]?.undoGroup === undoGroup;
+    return !receipt || continues ? steps : [...steps, { receipt, undoGroup }].slice(-UNDO_STEPS);
+  };
   return session.inTurn(() =>
     commit(session, settlementId, editReceipt(receiptId, change), remember),
   );
@@ -76,14 +86,13 @@ export const undoReceiptChange = (session: Session, settlementId: string) =>
   session.inTurn(async () => {
     const earlier = [...session.store.getState().undoable];
     const last = earlier.pop();
-    if (last) await commit(session, settlementId, revertReceipt(last), () => earlier);
+    if (last) await commit(session, settlementId, revertReceipt(last.receipt), () => earlier);
   });
 
-/** Gives the new settlement's id. `fill` adds what it starts with, such as its people. */
-export const createSettlement = (session: Session, details: SettlementDetails, fill: Edit) =>
+/** Gives the new settlement's id. */
+export const createSettlement = (session: Session, details: SettlementDetails) =>
   session.inTurn(async () => {
-    const context = editContext(session);
-    const ledger = applyEdit(newLedger(details, context), fill, context);
+    const ledger = newLedger(details, editContext(session));
     await session.repository.addLedgers([ledger]);
     return ledger.settlement.id;
   });

@@ -9,7 +9,7 @@ export interface ScreenState {
   /** The open settlement, as it is stored. */
   ledger: Ledger | null;
   /** Earlier versions of the receipt that was edited last, the oldest first. */
-  undoable: readonly Receipt[];
+  undoable: readonly { receipt: Receipt; undoGroup: string | undefined }[];
   /** The sources being read, by receipt. */
   readings: Readonly<Record<string, { progress: number; cancel(): void } | undefined>>;
 }

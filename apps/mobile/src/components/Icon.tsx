@@ -1,0 +1,15 @@
+import Feather from '@expo/vector-icons/Feather';
+import { useColors, type ColorName } from '@/theme';
+
+export type IconName = keyof typeof Feather.glyphMap;
+
+interface Props {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decoration only: the control around it carries the label. */
+export function Icon({ name, size = 20, color = 'muted' }: Props) {
+  return <Feather aria-hidden name={name} size={size} color={useColors()[color]} />;
+}

@@ -1,0 +1,58 @@
+import { View } from 'react-native';
+import { radius, space, themedStyles } from '@/theme';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+interface Props<Value extends string> {
+  label: string;
+  /** Each value's caption, in order. */
+  options: Record<Value, string>;
+  value: Value;
+  onChange(value: Value): void;
+  /** Whether it switches what the screen shows, rather than setting a value. */
+  tabs?: boolean;
+}
+
+export function Segmented<Value extends string>(props: Props<Value>) {
+  const { label, options, value, onChange, tabs } = props;
+  const styles = useStyles();
+  return (
+    <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
+      {(Object.keys(options) as Value[]).map((option) => {
+        const selected = option === value;
+        return (
+          <Tappable
+            key={option}
+            {...(tabs
+              ? { role: 'tab', 'aria-selected': selected }
+              : { role: 'radio', 'aria-checked': selected })}
+            onPress={() => onChange(option)}
+            style={[styles.segment, selected && styles.selected]}
+          >
+            <Text variant="control" color={selected ? 'accent' : 'muted'} align="center">
+              {options[option]}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.md + 2,
+    backgroundColor: colors.sunken,
+  },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.md + 2,
+    borderWidth: 3,
+    borderColor: colors.sunken,
+  },
+  selected: { backgroundColor: colors.surface },
+}));

@@ -1,0 +1,161 @@
+import BottomSheet, {
+  BottomSheetFooter,
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+  type BottomSheetFooterProps,
+} from '@gorhom/bottom-sheet';
+import { useNavigation } from 'expo-router';
+import { createContext, use, useMemo, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useServices } from '@/state/hooks';
+import { CONTENT_WIDTH, radius, space, themedStyles } from '@/theme';
+import { IconButton } from './Button';
+import { Column, Row } from './layout';
+import { useClose, useDiscardQuestion } from './leaving';
+import { Text } from './Text';
+import { InputContext } from './TextField';
+
+interface Props {
+  title: string;
+  /** Icon buttons beside Close. */
+  actions?: ReactNode;
+  /** Buttons that stay in view at the bottom. */
+  footer?: ReactNode;
+  hasUnsavedInput?: boolean;
+  children?: ReactNode;
+}
+
+// The library takes its header and footer as components, which would remount if made per render.
+const PartsContext = createContext<Props & { dismiss(): void }>({ title: '', dismiss() {} });
+
+function Header() {
+  const styles = useStyles();
+  const { title, actions, dismiss } = use(PartsContext);
+  return (
+    <View>
+      <View style={styles.grip} />
+      <View style={styles.header}>
+        <Text variant="heading" heading={1} numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+        {actions}
+        <IconButton icon="x" label="Close" onPress={dismiss} />
+      </View>
+    </View>
+  );
+}
+
+function Footer(props: BottomSheetFooterProps) {
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, space.md);
+  return (
+    <BottomSheetFooter {...props}>
+      <Row wrap style={[useStyles().footer, { paddingBottom }]}>
+        {use(PartsContext).footer}
+      </Row>
+    </BottomSheetFooter>
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+/** The body of a route whose name ends in `-sheet`. */
+export function Sheet(props: Props) {
+  const { title, footer, hasUnsavedInput = false, children } = props;
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const close = useClose();
+  const { SheetInput } = useServices();
+  const input = useMemo(() => ({ Input: SheetInput }), [SheetInput]);
+  const dismiss = () => navigation.isFocused() && navigation.goBack();
+  useDiscardQuestion(hasUnsavedInput);
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={dismiss}
+      style={styles.scrim}
+    >
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={dismiss}
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={styles.column}>
+        <PartsContext value={{ ...props, dismiss }}>
+          <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            animationConfigs={SLIDE}
+            backgroundComponent={Background}
+            handleComponent={Header}
+            {...(!!footer && { footerComponent: Footer })}
+            enablePanDownToClose={!hasUnsavedInput}
+            enableContentPanningGesture={false}
+            keyboardBlurBehavior="restore"
+            topInset={top + space.lg}
+            onClose={close}
+          >
+            <BottomSheetScrollView
+              enableFooterMarginAdjustment={!!footer}
+              keyboardShouldPersistTaps="handled"
+            >
+              <Column gap="lg" style={[styles.content, !footer && { marginBottom: bottom }]}>
+                <InputContext value={input}>{children}</InputContext>
+              </Column>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </PartsContext>
+      </View>
+    </View>
+  );
+}
+
+const SLIDE = { duration: 220 };
+
+const useStyles = themedStyles((colors) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: CONTENT_WIDTH,
+    alignSelf: 'center',
+    pointerEvents: 'box-none',
+  },
+  background: {
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
+  grip: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: space.sm,
+    borderRadius: radius.round,
+    backgroundColor: colors.hairline,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+  },
+  title: { flex: 1 },
+  content: { padding: space.lg, paddingTop: space.sm },
+  footer: {
+    paddingTop: space.md,
+    paddingHorizontal: space.lg,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.hairline,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,19 @@
+import { StyleSheet, useColorScheme } from 'react-native';
+import { PALETTES, type Palette } from './tokens';
+
+export * from './tokens';
+
+export const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light');
+
+export const useColors = (): Palette => PALETTES[useScheme()];
+
+/** Builds a style sheet once for each palette, and gives the hook that picks between them. */
+export function themedStyles<T extends StyleSheet.NamedStyles<T>>(build: (colors: Palette) => T) {
+  const sheets = {
+    light: StyleSheet.create(build(PALETTES.light)),
+    dark: StyleSheet.create(build(PALETTES.dark)),
+  };
+  return function useStyles(): T {
+    return sheets[useScheme()];
+  };
+}
