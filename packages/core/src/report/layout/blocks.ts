@@ -1,5 +1,5 @@
 import { sumOf } from '../../money/sum';
-import { toMarkup, type Content } from './markup';
+import { muted, toMarkup, type Content } from './markup';
 import { linesOf, widthOf } from './measure';
 import type { Paper } from './paper';
 import { CELL_PADDING, styleOf, type StyleName } from './styles';
@@ -11,6 +11,8 @@ export interface Block {
   height: number;
   startsPage?: boolean;
   keepWithNext?: boolean;
+  /** Empty space, which is left out at the top of a page. */
+  isGap?: boolean;
   /** The headings to repeat above it, if it comes first on a page. */
   headings?: readonly Block[];
   anchor?: string;
@@ -58,15 +60,21 @@ export function banner(paper: Paper, style: StyleName, text: Content, figure?: C
 export const withNext = (block: Block): Block => ({ ...block, keepWithNext: true });
 
 export const gap = (height: number): Block =>
-  withNext({ html: `<div style="height:${height}px"></div>`, height });
+  withNext({ html: `<div style="height:${height}px"></div>`, height, isGap: true });
+
+export const PAGE_BREAK: Block = { ...gap(0), startsPage: true };
 
 export const heading = (paper: Paper, text: Content, figure?: Content): Block[] => [
   gap(18),
   withNext(banner(paper, 'heading', text, figure)),
 ];
 
-/** Opens a new page with a section's name, and a line on how to read it. */
+export const continuation = (paper: Paper, name: Content): Block =>
+  banner(paper, 'heading', name, muted('continued'));
+
+/** A section's name, and a line on how to read it. */
 export const sectionStart = (paper: Paper, name: string, guide: Content): Block[] => [
-  { ...withNext(banner(paper, 'section', name)), startsPage: true },
+  gap(32),
+  withNext(banner(paper, 'section', name)),
   withNext(banner(paper, 'note', guide)),
 ];

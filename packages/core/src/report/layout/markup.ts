@@ -35,8 +35,8 @@ export const muted = element('small');
 export const typed = element('bdi');
 
 export const dot = (color: string): Markup => ({
-  html: `<i style="color:${color}"></i>`,
-  shown: 'M',
+  html: `<i style="background:${color}">&NoBreak;</i>`,
+  shown: '●',
 });
 
 /** The number of the page that holds a block's `anchor`, filled in once the pages are cut. */

@@ -26,11 +26,13 @@ export function paginate(blocks: readonly Block[], pageHeight: number): Block[][
   for (const run of runsOf(blocks, pageHeight)) {
     const { startsPage, headings = [] } = run[0]!;
     if (startsPage || heightOf(run) > room) {
-      pages.push([...headings]);
-      room = pageHeight - heightOf(headings);
+      const page = [...headings, ...run.slice(run.findIndex(({ isGap }) => !isGap))];
+      pages.push(page);
+      room = pageHeight - heightOf(page);
+    } else {
+      pages[pages.length - 1]!.push(...run);
+      room -= heightOf(run);
     }
-    pages[pages.length - 1]!.push(...run);
-    room -= heightOf(run);
   }
   return pages;
 }

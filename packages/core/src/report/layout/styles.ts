@@ -33,12 +33,12 @@ const STYLES = {
   heading: { size: 13, line: 18, pad: [0, 2], css: BOLD },
   prose: { size: 12, line: 17, pad: [3, 3] },
   note: { size: 10, line: 14, pad: [3, 1], css: QUIET },
-  head: { size: 10, line: 13, pad: [3, 3], rule: INK, css: QUIET },
+  head: { size: 10, line: 13, pad: [3, 3], rule: INK, css: `${QUIET};align-items:flex-end` },
   group: { size: 11, line: 15, pad: [8, 2], rule: HAIRLINE },
   large: { size: 15, line: 20, pad: [7, 7], rule: HAIRLINE },
   roomy: { size: 12, line: 16, pad: [5, 5], rule: HAIRLINE },
   entry: { size: 11, line: 15, pad: [2, 2], rule: HAIRLINE },
-  dense: { size: 10, line: 13, pad: [1, 1], rule: HAIRLINE },
+  dense: { size: 10, line: 12, pad: [1, 1], rule: HAIRLINE },
   subtotal: { size: 11, line: 15, pad: [2, 2], rule: HAIRLINE, css: BOLD },
   total: { size: 11, line: 15, pad: [4, 4], css: `${BOLD};background:${TINT}` },
   footer: { size: 9, line: 12, pad: [0, 0], css: QUIET },
@@ -66,7 +66,7 @@ p.figure{text-align:right}
 hr{margin:0 0 6px;border:0;border-top:1px solid ${HAIRLINE}}
 small{font-size:inherit;font-weight:400;color:${MUTED}}
 a{color:inherit;text-decoration:none}
-i{display:inline-block;margin-right:.36em;border:.32em solid;border-radius:50%}
+i{margin-right:4px;padding:4px;border-radius:50%;font-size:0;line-height:0;vertical-align:middle}
 svg{margin-right:8px;vertical-align:top}
 img{flex:none;object-fit:cover;outline:1px solid ${HAIRLINE}}
 ${Object.entries<RowStyle>(STYLES).map(rowRule).join('\n')}`;

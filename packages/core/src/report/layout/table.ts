@@ -1,12 +1,12 @@
 import { sumOf } from '../../money/sum';
-import { banner, cellWidth, row, withNext, type Block, type Column } from './blocks';
-import { muted, type Content } from './markup';
+import { banner, cellWidth, continuation, row, withNext, type Block, type Column } from './blocks';
+import type { Content } from './markup';
 import type { Paper } from './paper';
 import type { StyleName } from './styles';
 
 const FIGURE_SPACING = 16;
 
-export interface TableColumn {
+interface TableColumn {
   title: Content;
   /** A text column's part of the width that is left. Without it, the column holds figures. */
   grow?: number;
@@ -51,13 +51,18 @@ export function table(paper: Paper, { columns, rows, totals = [], continued }: T
   const fitted = fitColumns(paper, columns, all);
   const titles = columns.map(({ title }) => title);
   const head = withNext(row('head', fitted, titles));
-  const tableHeadings = [banner(paper, 'heading', continued, muted('continued')), head];
+  const tableHeadings = [continuation(paper, continued), head];
+
+  const spans = (at: number) => all[at]?.cells.length === 1;
+  const opens = (at: number) => at === 0 || spans(at - 1);
+  // No row is left alone at either end of its group.
+  const staysWithNext = (at: number) =>
+    at >= rows.length - 1 || spans(at) || (!spans(at + 1) && (opens(at) || spans(at + 2)));
 
   let headings = tableHeadings;
   const body = all.map(({ style, cells }, at): Block => {
-    const spans = cells.length === 1;
-    const keepWithNext = at < all.length - 1 && (spans || at === 0 || at >= rows.length - 1);
-    if (!spans) return { ...row(style, fitted, cells), headings, keepWithNext };
+    const keepWithNext = at < all.length - 1 && staysWithNext(at);
+    if (!spans(at)) return { ...row(style, fitted, cells), headings, keepWithNext };
     const group = banner(paper, style, cells[0]!);
     headings = [...tableHeadings, group];
     return { ...group, headings: tableHeadings, keepWithNext };

@@ -14,7 +14,8 @@ import { personTag, receiptHeading } from './wording';
 
 const LEAST_ITEM_WIDTH = 150;
 const LEAST_FIGURE_WIDTH = 56;
-const MOST_NAME_WIDTH = 84;
+/** Where a name must wrap, and what a person's column takes when there is room to spare. */
+const FULL_PERSON_WIDTH = 84;
 
 /** An amount, and each person's part of it. */
 interface Spread {
@@ -79,8 +80,9 @@ function receiptTables(report: Report, numbered: NumberedReceipt): Block[] {
     .reduce((most, figure) => Math.max(most, cellWidth('total', figure)), LEAST_FIGURE_WIDTH);
   const words = people.flatMap((person) => personTag(person).shown.split(' '));
   const wordWidth = Math.max(...words.map((word) => cellWidth('head', word)));
-  const personWidth = Math.max(figureWidth, Math.min(wordWidth, MOST_NAME_WIDTH));
   const room = paper.width - LEAST_ITEM_WIDTH - currencies.length * figureWidth;
+  const wanted = Math.max(wordWidth, Math.floor(room / (people.length + 1)));
+  const personWidth = Math.max(figureWidth, Math.min(wanted, FULL_PERSON_WIDTH));
   const isCut = people.length * personWidth > room;
   const groups = isCut
     ? groupsOf(people, Math.max(1, Math.floor((room - figureWidth) / personWidth)))

@@ -59,11 +59,12 @@ function omission(evidence: Evidence): Content {
 }
 
 function whereabouts(evidence: Evidence): Content {
-  const details =
-    evidence.pages.length > 0
-      ? [phrase`On page ${pageOf(anchorOf(evidence))}.`, omission(evidence)]
-      : [muted(hashOf(evidence))];
-  return joined([strong(REMARKS[evidence.state]), ...details], ' ');
+  const { state, pages } = evidence;
+  const place = phrase`Page ${pageOf(anchorOf(evidence))}. ${omission(evidence)}`;
+  return joined(
+    [strong(REMARKS[state]), pages.length > 0 ? place : '', muted(hashOf(evidence))],
+    ' ',
+  );
 }
 
 function appendix(report: Report, evidence: Evidence, pageHeight: number): Block[] {
@@ -106,7 +107,7 @@ export function sourceAppendices(
       continued: name,
       columns: [
         { title: 'Receipt', grow: 1 },
-        { title: 'Source', grow: 3 },
+        { title: 'Source', grow: 3.2 },
       ],
       rows: all.map((evidence) => ({
         style: 'entry',

@@ -2,7 +2,15 @@ import { shareReason } from '../../calc/reasons';
 import { statementOf, type StatementEntry } from '../../calc/statement';
 import type { Balance, Person, Receipt, Transfer } from '../../model/types';
 import { formatMoney } from '../../money/format';
-import { banner, gap, sectionStart, withNext, type Block } from '../layout/blocks';
+import {
+  banner,
+  continuation,
+  gap,
+  PAGE_BREAK,
+  sectionStart,
+  withNext,
+  type Block,
+} from '../layout/blocks';
 import { joined, muted, phrase, strong } from '../layout/markup';
 import { together } from '../layout/paginate';
 import type { StyleName } from '../layout/styles';
@@ -45,7 +53,8 @@ function entryRows(report: Report, entry: StatementEntry, items: Items): TableRo
     const reason = muted(shareReason(split, share, amount));
     return [joined([label, original], ' '), reason, amount(amountMinor)];
   });
-  if (rows.length > 1) rows.push([strong(`Share of ${number}`), '', strong(amount(owedMinor))]);
+  if (rows.length > 1 && items.size > 1)
+    rows.push([strong(`Share of ${number}`), '', strong(amount(owedMinor))]);
   if (paidMinor !== 0) {
     const part = `${paidMinor === printedTotalMinor ? 'all' : 'part'} of ${amount(printedTotalMinor ?? 0)}`;
     const [what, how] = repayment
@@ -70,11 +79,8 @@ function statement(report: Report, balance: Balance, items: Items): Block[] {
   const rows = statementOf(ledger, personId).flatMap((entry) => entryRows(report, entry, items));
   const net = `Paid ${amount(paidMinor)} − owed ${amount(owedMinor)} = net`;
 
-  return together([
-    gap(20),
-    { ...withNext(banner(paper, 'person', name, netInWords(netMinor, money))), anchor },
-    ...transfers,
-    gap(6),
+  const body = [
+    ...together([...transfers, gap(6)]),
     ...table(paper, {
       continued: name,
       columns: [
@@ -89,6 +95,12 @@ function statement(report: Report, balance: Balance, items: Items): Block[] {
         { style: 'prose', cells: [phrase`${net} ${strong(money(netMinor))}`] },
       ],
     }),
+  ];
+  const headings = [continuation(paper, name)];
+  return together([
+    gap(20),
+    { ...withNext(banner(paper, 'person', name, netInWords(netMinor, money))), anchor },
+    ...body.map((block) => ({ headings, ...block })),
   ]);
 }
 
@@ -97,6 +109,7 @@ export function statements(report: Report): Block[] {
   const items = allItems(report);
   const guide = `One for each person, in ${ledger.settlement.currencyCode}. A share is rounded down, and “leftover” marks who took a unit that remained.`;
   return [
+    PAGE_BREAK,
     ...sectionStart(paper, 'Statements', guide),
     ...snapshot.balances.flatMap((balance) => statement(report, balance, items)),
   ];
