@@ -1,6 +1,7 @@
 import type { Ledger } from '@tallyslip/core';
 import type { FileStore, PageRenderer, Services } from '@/platform/services';
 import { openSession, type Session } from '@/state/session';
+import { resumeAfterStart } from '@/state/start';
 import { openSqliteRepository } from '@/storage/sqlite-repository';
 import { fixedRecognizer } from './fixed-recognizer';
 import { EN_US, idsFrom, NOW } from './ledgers';
@@ -48,7 +49,7 @@ const copyingRenderer = (files: FileStore): PageRenderer => ({
 
 /**
  * A phone in memory, with real SQLite. The organizer picks a new photo, confirms every question and
- * sends every share. A printed PDF holds its HTML. Opening a second session on it is a restart.
+ * sends every share. A printed PDF holds its HTML.
  */
 export function testServices(overrides: Partial<TestServices> = {}): TestServices {
   const { files = memoryFiles(), database = sqlDatabase(), alerts = [], shared = [] } = overrides;
@@ -93,6 +94,14 @@ export function testServices(overrides: Partial<TestServices> = {}): TestService
     SheetInput: () => null,
     ...overrides,
   };
+}
+
+/** Starts the app afresh on whatever the phone holds. */
+export async function restart(services: TestServices) {
+  await services.database.disconnect();
+  const session = await openSession(services);
+  await resumeAfterStart(session);
+  return { ...session, services };
 }
 
 /** Stores ledgers, with the file of each receipt that was given `sourceOf` its id. */

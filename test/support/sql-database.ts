@@ -29,7 +29,16 @@ export function sqlDatabase(file?: Uint8Array): SqlDatabase {
         statement.free();
       }
     },
-    disconnect: async () => (await connection()).export(),
+    async disconnect() {
+      if (file && !opening) return file;
+      const database = await connection();
+      // What SQLite's journal does at the next start. The savepoint is for when nothing is open.
+      database.exec('SAVEPOINT killed; ROLLBACK');
+      file = database.export();
+      database.close();
+      opening = undefined;
+      return file;
+    },
     close: async () => (await opening)?.close(),
   };
 }

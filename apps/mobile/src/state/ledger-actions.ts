@@ -13,6 +13,7 @@ import {
 import { editContext, withSources, type ScreenState, type Session } from './session';
 
 const UNDO_STEPS = 100;
+const NOTHING_OPEN = { ledger: null, undoable: [] };
 
 export interface ReceiptAddress {
   settlementId: string;
@@ -103,21 +104,31 @@ export const deleteReceipt = (session: Session, { settlementId, receiptId }: Rec
     return withSources(session, () => commit(session, settlementId, removeReceipt(receiptId)));
   });
 
-const dropRows = (session: Session, drop: () => Promise<void>) =>
-  withSources(session, async () => {
-    await drop();
-    session.store.setState({ ledger: null, undoable: [] });
-  });
+function cancelReadings({ store }: Session, settlementId?: string) {
+  for (const reading of Object.values(store.getState().readings)) {
+    if (!settlementId || reading?.settlementId === settlementId) reading?.cancel();
+  }
+}
 
 export const deleteSettlement = (session: Session, settlementId: string) =>
-  session.inTurn(() => dropRows(session, () => session.repository.deleteSettlement(settlementId)));
+  session.inTurn(() => {
+    const { repository, store } = session;
+    cancelReadings(session, settlementId);
+    return withSources(session, async () => {
+      await repository.deleteSettlement(settlementId);
+      if (store.getState().ledger?.settlement.id === settlementId) store.setState(NOTHING_OPEN);
+    });
+  });
 
 export const deleteAllData = (session: Session) =>
   session.inTurn(async () => {
     const { files, settings } = session.services;
-    for (const reading of Object.values(session.store.getState().readings)) reading?.cancel();
+    cancelReadings(session);
     // Copies go first: if this is cut short, the data is still there to be deleted again.
     await files.clearCache();
     await settings.clear();
-    await dropRows(session, () => session.repository.deleteAll());
+    await withSources(session, async () => {
+      await session.repository.deleteAll();
+      session.store.setState(NOTHING_OPEN);
+    });
   });

@@ -1,7 +1,15 @@
-import { dayOf, editReceipt, fillFromReading, workingCurrency, type Ledger } from '@tallyslip/core';
+import {
+  dayOf,
+  editReceipt,
+  fillFromReading,
+  workingCurrency,
+  type Currency,
+  type Edit,
+  type Ledger,
+} from '@tallyslip/core';
 import { readSource, type Reading } from '@tallyslip/core/reading';
 import { commit, storedLedger, type ReceiptAddress } from './ledger-actions';
-import type { ScreenState, Session } from './session';
+import type { ReadingUnderWay, Session } from './session';
 
 const NOTHING_READ: Reading = {
   text: '',
@@ -11,6 +19,21 @@ const NOTHING_READ: Reading = {
   lines: [],
   adjustments: [],
 };
+
+const receiptIn = ({ receipts }: Ledger, receiptId: string) =>
+  receipts.find(({ id }) => id === receiptId);
+
+/** Does nothing if, during the reading, the receipt was deleted, finalized or given another currency. */
+const fillIfStillWanted =
+  (receiptId: string, reading: Reading, readIn: Currency): Edit =>
+  (ledger, context) => {
+    const receipt = receiptIn(ledger, receiptId);
+    const isWanted =
+      receipt &&
+      ledger.settlement.status === 'draft' &&
+      workingCurrency(receipt, ledger).currencyCode === readIn.currencyCode;
+    return isWanted ? editReceipt(receiptId, fillFromReading(reading))(ledger, context) : ledger;
+  };
 
 /**
  * Reads a receipt's source and fills the receipt in. The source is safe by now, so a failure to
@@ -22,7 +45,7 @@ export async function readReceipt(session: Session, address: ReceiptAddress): Pr
   if (store.getState().readings[receiptId]) return;
 
   const signal = { aborted: false };
-  const show = (reading: ScreenState['readings'][string]) => {
+  const show = (reading: ReadingUnderWay | undefined) => {
     if (signal.aborted) return;
     store.setState(({ readings }) => ({ readings: { ...readings, [receiptId]: reading } }));
   };
@@ -30,29 +53,24 @@ export async function readReceipt(session: Session, address: ReceiptAddress): Pr
     show(undefined);
     signal.aborted = true;
   };
-  const onProgress = (progress: number) => show({ progress, cancel });
-  const receiptIn = ({ receipts }: Ledger) => receipts.find(({ id }) => id === receiptId);
+  const onProgress = (progress: number) => show({ settlementId, progress, cancel });
 
   onProgress(0);
   try {
     const ledger = await storedLedger(session, settlementId);
-    const receipt = receiptIn(ledger);
+    const receipt = receiptIn(ledger, receiptId);
     if (!receipt?.sourcePath) return;
+    const currency = workingCurrency(receipt, ledger);
     const reading = await readSource(
       services.recognizer,
       services.files.documentUri(receipt.sourcePath),
-      {
-        currency: workingCurrency(receipt, ledger),
-        locale: services.locale,
-        today: dayOf(services.now()),
-      },
+      { currency, locale: services.locale, today: dayOf(services.now()) },
       { onProgress, signal },
     ).catch(() => NOTHING_READ);
 
     await session.inTurn(async () => {
-      const stillStored = (await session.repository.takenIds([receiptId])).size > 0;
-      if (signal.aborted || !stillStored) return;
-      await commit(session, settlementId, editReceipt(receiptId, fillFromReading(reading)));
+      if (signal.aborted) return;
+      await commit(session, settlementId, fillIfStillWanted(receiptId, reading, currency));
     });
   } finally {
     cancel();

@@ -5,13 +5,20 @@ import type { Services } from '@/platform/services';
 import type { Repository } from '@/storage/repository';
 import { reconcileSources } from '@/storage/source-files';
 
+export interface ReadingUnderWay {
+  settlementId: string;
+  /** From 0 to 1. */
+  progress: number;
+  cancel(): void;
+}
+
 export interface ScreenState {
   /** The open settlement, as it is stored. */
   ledger: Ledger | null;
   /** Earlier versions of the receipt that was edited last, the oldest first. */
   undoable: readonly { receipt: Receipt; undoGroup: string | undefined }[];
   /** The sources being read, by receipt. */
-  readings: Readonly<Record<string, { progress: number; cancel(): void } | undefined>>;
+  readings: Readonly<Record<string, ReadingUnderWay | undefined>>;
 }
 
 /** What every action works on: the services, the open repository and the screens' store. */

@@ -9,7 +9,5 @@ export async function resumeAfterStart(session: Session): Promise<ReceiptAddress
   const { services, repository } = session;
   await session.inTurn(() => reconcileSources(services.files, repository));
   // The recovered photo lies in the cache, so the sweep comes after it.
-  const recovered = await recoverPendingSource(session);
-  await session.inTurn(() => sweepCache(services));
-  return recovered;
+  return recoverPendingSource(session).finally(() => session.inTurn(() => sweepCache(services)));
 }

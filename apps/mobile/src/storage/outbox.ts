@@ -1,6 +1,8 @@
 import type { Services, SharedFile } from '@/platform/services';
 
 const OUTBOX = 'outbox';
+/** An empty file that marks a folder whose files were finished and reached the share sheet. */
+const OFFERED = '.offered';
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 /**
@@ -12,9 +14,12 @@ export async function shareFromOutbox(
   build: (uriFor: (fileName: string) => string) => Promise<SharedFile[]>,
 ): Promise<boolean> {
   const folder = `${OUTBOX}/${now().getTime()}-${newId()}`;
+  const uriFor = (fileName: string) => files.cacheUri(`${folder}/${fileName}`);
   let outcome = 'cancelled';
   try {
-    outcome = await sharer.shareFiles(await build((name) => files.cacheUri(`${folder}/${name}`)));
+    const built = await build(uriFor);
+    await files.write(uriFor(OFFERED), '');
+    outcome = await sharer.shareFiles(built);
     return outcome !== 'cancelled';
   } finally {
     if (outcome !== 'handedOver') await files.remove(files.cacheUri(folder));
@@ -25,7 +30,9 @@ export async function shareFromOutbox(
 export async function sweepCache({ files, now }: Pick<Services, 'files' | 'now'>): Promise<void> {
   await files.clearCache([OUTBOX]);
   for (const name of await files.list(files.cacheUri(OUTBOX))) {
-    const isRecent = now().getTime() - parseInt(name, 10) < DAY_MS;
-    if (!isRecent) await files.remove(files.cacheUri(`${OUTBOX}/${name}`));
+    const folder = `${OUTBOX}/${name}`;
+    const isRecent = Math.abs(now().getTime() - parseInt(name, 10)) < DAY_MS;
+    const wasOffered = (await files.size(files.cacheUri(`${folder}/${OFFERED}`))) !== null;
+    if (!isRecent || !wasOffered) await files.remove(files.cacheUri(folder));
   }
 }

@@ -32,11 +32,12 @@ export async function stageSource(
 /** Makes the folder agree with the database: finishes the moves that have a row, deletes the rest. */
 export async function reconcileSources(files: FileStore, repository: Repository): Promise<void> {
   const names = await files.list(files.documentUri(SOURCES_FOLDER));
+  const present = new Set(names.map((name) => `${SOURCES_FOLDER}/${name}`));
   const stored = await repository.sourcePaths();
-  for (const path of names.map((name) => `${SOURCES_FOLDER}/${name}`)) {
+  for (const path of present) {
     if (stored.has(path)) continue;
     const target = path.slice(0, -STAGED.length);
-    if (path.endsWith(STAGED) && stored.has(target)) {
+    if (path.endsWith(STAGED) && stored.has(target) && !present.has(target)) {
       await files.move(files.documentUri(path), files.documentUri(target));
     } else {
       await files.remove(files.documentUri(path));

@@ -1,4 +1,4 @@
-import { inOrder, type Person } from '@tallyslip/core';
+import { ensure, inOrder, type Person } from '@tallyslip/core';
 import pLimit from 'p-limit';
 import { inTransaction, type Database } from './database';
 import { migrate } from './migrations';
@@ -19,10 +19,17 @@ const TAKEN_IDS = `SELECT value FROM json_each(?) AS wanted WHERE ${Object.value
   .map(({ name }) => `EXISTS (SELECT 1 FROM ${name} WHERE ${name}.id = wanted.value)`)
   .join(' OR ')}`;
 
+/** A source without a row gets deleted, so these rows must be sound before anything trusts them. */
+async function checkReceiptsTable(database: Database) {
+  const [row] = await database.query<Row>('PRAGMA integrity_check(receipts)');
+  ensure(row?.integrity_check === 'ok', 'The file that holds your data is damaged.');
+}
+
 export async function openSqliteRepository(database: Database): Promise<Repository> {
   // secure_delete overwrites deleted rows, so that no receipt lingers in the file's free pages.
   await database.script('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;');
   await migrate(database);
+  await checkReceiptsTable(database);
 
   // expo-sqlite's own transactions either let other queries in or turn foreign keys off.
   const queue = pLimit(1);

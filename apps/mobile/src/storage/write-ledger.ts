@@ -36,7 +36,9 @@ function recordsOf(ledger: Ledger | null, other: Ledger | null): Record<TableNam
 
 function keyedRows(table: Table, records: object[]): Map<string, SqlValue[]> {
   const rows = records.map((record) => toValues(table, record));
-  return new Map(rows.map((row) => [JSON.stringify(row.slice(0, table.key.length)), row]));
+  const keyed = new Map(rows.map((row) => [JSON.stringify(row.slice(0, table.key.length)), row]));
+  if (keyed.size < rows.length) throw new Error(`Two rows of ${table.name} have the same key.`);
+  return keyed;
 }
 
 const quoted = (columns: readonly string[]) => columns.map((column) => `"${column}"`).join();

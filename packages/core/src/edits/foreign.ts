@@ -76,7 +76,8 @@ function withAmounts(receipt: Receipt, amounts: Minor[], people: readonly Person
   return { ...receipt, printedTotalMinor: total, lines, adjustments, payments };
 }
 
-const originalsOf = ({ lines, adjustments }: Receipt): Minor[] => [
+/** A converted receipt's amounts in its own currency: its lines' and then its adjustments', signed. */
+export const originalsOf = ({ lines, adjustments }: Receipt): Minor[] => [
   ...lines.map(({ originalMinor = 0 }) => originalMinor),
   ...adjustments.map(({ kind, originalMinor = 0 }) => negatedIf(reduces(kind), originalMinor)),
 ];
