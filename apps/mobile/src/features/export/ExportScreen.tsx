@@ -1,0 +1,127 @@
+import { countOf } from '@tallyslip/core';
+import { useState } from 'react';
+import { Button, TextButton } from '@/components/Button';
+import { HeroCard } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { Column, Row } from '@/components/layout';
+import { ProgressBar } from '@/components/Progress';
+import { CheckRow, SwitchRow } from '@/components/rows';
+import { Screen, ScreenScroll } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
+import { useLedger, useServices } from '@/state/hooks';
+import { EVERYTHING } from './choices';
+import { OtherWays, SourceChoices } from './ExportLists';
+import type { ExportProgress } from './job';
+import { sharePack, sharePlan, shareStatement } from './share-pack';
+import { useExport } from './use-export';
+
+const FORMATS = [
+  ['pdf', 'PDF', 'For everyone to read and check'],
+  ['csv', 'CSV', 'Every share, for a spreadsheet'],
+  ['json', 'JSON', 'The data, to restore in Tallyslip'],
+] as const;
+
+const SECTIONS = [
+  ['statements', 'Statements'],
+  ['allocations', 'Allocation tables'],
+  ['notes', 'Calculation notes'],
+  ['sources', 'Source appendices'],
+] as const;
+
+function UnderWay({ progress, onCancel }: { progress: ExportProgress; onCancel(): void }) {
+  return (
+    <Row gap="lg" style={{ minHeight: 52 }}>
+      <Column fill gap="sm">
+        <Text variant="control" aria-live="polite">
+          {progress.label}
+        </Text>
+        <ProgressBar label="Export" fraction={progress.fraction} />
+      </Column>
+      {progress.fraction < 1 && <TextButton label="Cancel" onPress={onCancel} />}
+    </Row>
+  );
+}
+
+export function ExportScreen() {
+  const services = useServices();
+  const ledger = useLedger();
+  const [choices, setChoices] = useState(EVERYTHING);
+  const { progress, start, cancel } = useExport();
+  const { title, status } = ledger.settlement;
+
+  if (status !== 'finalized') {
+    return (
+      <Screen title="Export" subtitle={title}>
+        <EmptyState
+          icon="lock"
+          title="Finalize to export"
+          message="A draft can still change. Go back and finalize it, so that everyone gets the same figures."
+        />
+      </Screen>
+    );
+  }
+
+  const { formats, sections, withheldIds } = choices;
+  const fileCount = FORMATS.filter(([format]) => formats[format]).length;
+  const footer = progress ? (
+    <UnderWay progress={progress} onCancel={cancel} />
+  ) : (
+    <Button
+      label="Generate"
+      icon="share"
+      disabledReason={fileCount === 0 ? 'Choose at least one file' : undefined}
+      onPress={() => start((controls) => sharePack(services, ledger, choices, controls))}
+    />
+  );
+
+  return (
+    <Screen title="Export" subtitle={title} footer={footer}>
+      <ScreenScroll>
+        <HeroCard label="Settlement pack">
+          <Text variant="figure" color="onHero">
+            {countOf(fileCount, 'file')}
+          </Text>
+          <Text variant="detail" color="onHeroMuted">
+            Nothing leaves this phone until you pick where to send it.
+          </Text>
+        </HeroCard>
+        <Section label="Files">
+          {FORMATS.map(([format, label, detail]) => (
+            <CheckRow
+              key={format}
+              label={label}
+              detail={detail}
+              value={formats[format]}
+              onChange={(on) => setChoices({ ...choices, formats: { ...formats, [format]: on } })}
+            />
+          ))}
+        </Section>
+        <Section label="In the PDF">
+          {SECTIONS.map(([section, label]) => (
+            <SwitchRow
+              key={section}
+              label={label}
+              value={sections[section]}
+              onChange={(on) =>
+                setChoices({ ...choices, sections: { ...sections, [section]: on } })
+              }
+            />
+          ))}
+        </Section>
+        {sections.sources && (
+          <SourceChoices
+            withheldIds={withheldIds}
+            onChange={(ids) => setChoices({ ...choices, withheldIds: ids })}
+          />
+        )}
+        <OtherWays
+          onPlan={() => start(() => sharePlan(services, ledger))}
+          onStatement={(personId) =>
+            start((controls) => shareStatement(services, ledger, personId, choices, controls))
+          }
+        />
+      </ScreenScroll>
+    </Screen>
+  );
+}
