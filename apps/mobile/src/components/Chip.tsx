@@ -7,6 +7,8 @@ import { Text } from './Text';
 
 interface Props {
   label: string;
+  /** A figure under the label. Chips that have one share their row evenly. */
+  detail?: string;
   onPress(): void;
   /** Makes it one of a set of choices. Without it, the chip is a button. */
   selected?: boolean;
@@ -15,7 +17,7 @@ interface Props {
   person?: Person;
 }
 
-export function Chip({ label, onPress, selected, icon, person }: Props) {
+export function Chip({ label, detail, onPress, selected, icon, person }: Props) {
   const colors = useColors();
   const scheme = useScheme();
   const tint = person ? personColor(person)[scheme] : colors.accent;
@@ -25,6 +27,7 @@ export function Chip({ label, onPress, selected, icon, person }: Props) {
       onPress={() => onPress()}
       style={[
         styles.chip,
+        !!detail && styles.stacked,
         selected
           ? { backgroundColor: tint, borderColor: tint }
           : { backgroundColor: colors.surface, borderColor: colors.hairline },
@@ -37,6 +40,11 @@ export function Chip({ label, onPress, selected, icon, person }: Props) {
       <Text variant="control" color={selected ? 'onAccent' : 'text'} numberOfLines={1}>
         {label}
       </Text>
+      {!!detail && (
+        <Text variant="caption" color={selected ? 'onAccent' : 'muted'}>
+          {detail}
+        </Text>
+      )}
     </Tappable>
   );
 }
@@ -52,5 +60,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     borderWidth: 1,
   },
+  stacked: { flexDirection: 'column', flexGrow: 1, gap: 0, paddingVertical: space.sm },
   dot: { width: 8, height: 8, borderRadius: radius.round },
 });

@@ -49,6 +49,7 @@ const light = {
   danger: '#B02A30',
   dangerSoft: '#FBE6E4',
   marker: '#F2A900',
+  selection: '#00A878',
   scrim: '#06100C99',
 };
 
@@ -75,6 +76,7 @@ const dark: Palette = {
   danger: '#FF9A94',
   dangerSoft: '#3A1C1C',
   marker: '#F2A900',
+  selection: '#00A878',
   scrim: '#000000B3',
 };
 

@@ -1,0 +1,1 @@
+export { FinalizeSheet as default } from '@/features/finalize/FinalizeSheet';

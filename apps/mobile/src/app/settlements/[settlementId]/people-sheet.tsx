@@ -1,0 +1,1 @@
+export { AddPeopleSheet as default } from '@/features/people/AddPeopleSheet';

@@ -1,0 +1,1 @@
+export { ReopenSheet as default } from '@/features/finalize/ReopenSheet';

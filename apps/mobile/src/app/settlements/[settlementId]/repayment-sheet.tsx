@@ -1,0 +1,1 @@
+export { RepaymentSheet as default } from '@/features/balances/RepaymentSheet';

@@ -1,0 +1,68 @@
+import { FlashList } from '@shopify/flash-list';
+import { countOf, totalSpent, uncountedReceipts, type Ledger } from '@tallyslip/core';
+import { useWindowDimensions } from 'react-native';
+import { HeroCard } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { Column } from '@/components/layout';
+import { LIST_PADDING, ScreenScroll } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { useFormat } from '@/state/hooks';
+import { space, typeScale } from '@/theme';
+import { ReceiptRow } from './ReceiptRow';
+
+const FIGURE_WIDTH_EM = 0.6;
+const HERO_MARGINS = 120;
+
+function TotalSpent({ ledger }: { ledger: Ledger }) {
+  const { width, fontScale } = useWindowDimensions();
+  const total = useFormat(ledger.settlement)(totalSpent(ledger));
+  const variant = (['display', 'figure', 'title'] as const).find(
+    (size) =>
+      total.length * FIGURE_WIDTH_EM * typeScale[size].fontSize * fontScale < width - HERO_MARGINS,
+  );
+  const spending = ledger.receipts.filter(({ repayment }) => !repayment);
+  const reviewed = spending.filter(({ reviewState }) => reviewState === 'reviewed').length;
+  const uncounted = uncountedReceipts(ledger).length;
+  return (
+    <HeroCard label="Total spent">
+      <Text variant={variant ?? 'heading'} color="onHero">
+        {total}{' '}
+        <Text variant="strong" color="onHeroMuted" style={{ letterSpacing: 0 }}>
+          {ledger.settlement.currencyCode}
+        </Text>
+      </Text>
+      <Text variant="detail" color="onHeroMuted">
+        {reviewed} of {countOf(spending.length, 'receipt')} reviewed
+        {uncounted > 0 && ` · ${uncounted} not counted yet`}
+      </Text>
+    </HeroCard>
+  );
+}
+
+export function ReceiptsTab({ ledger }: { ledger: Ledger }) {
+  if (ledger.receipts.length === 0) {
+    return (
+      <ScreenScroll>
+        <EmptyState
+          icon="camera"
+          title="No receipts yet"
+          message="Add one from the camera, your photos or a PDF, and the phone reads its lines. Or type it in."
+        />
+      </ScreenScroll>
+    );
+  }
+  return (
+    <FlashList
+      data={ledger.receipts}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <ReceiptRow ledger={ledger} receipt={item} />}
+      ListHeaderComponent={
+        <Column style={{ paddingVertical: space.sm }}>
+          <TotalSpent ledger={ledger} />
+        </Column>
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={LIST_PADDING}
+    />
+  );
+}

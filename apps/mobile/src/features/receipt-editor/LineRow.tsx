@@ -1,0 +1,152 @@
+import {
+  formatQuantity,
+  isPainted,
+  lineName,
+  listOf,
+  needsCheck,
+  type Currency,
+  type FormatAmount,
+  type Line,
+  type Person,
+} from '@tallyslip/core';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatars } from '@/components/Avatar';
+import { Icon } from '@/components/Icon';
+import { Column, Row } from '@/components/layout';
+import { Tappable } from '@/components/Tappable';
+import { Text } from '@/components/Text';
+import { useServices } from '@/state/hooks';
+import { radius, space, themedStyles } from '@/theme';
+import { Amounts } from './Amounts';
+
+interface Props {
+  line: Line;
+  people: readonly Person[];
+  foreign: Currency | undefined;
+  brush: readonly string[] | null;
+  isSelected: boolean;
+  format: FormatAmount;
+  onPress(line: Line, isSelected: boolean): void;
+  onEdit(line: Line): void;
+}
+
+function noteOn(line: Line, assignees: readonly Person[]): string | false {
+  if (needsCheck(line)) return 'Check against the receipt';
+  if (line.followsLineId) return 'Goes with its item';
+  if (line.splitMode === 'customAmount') return 'Custom amounts';
+  const weightOf = ({ id }: Person) => line.shares.find(({ personId }) => personId === id)?.weight;
+  return line.splitMode === 'customWeight' && `Split ${assignees.map(weightOf).join(' : ')}`;
+}
+
+/** Memoised, so that a tap redraws its own row and no other. */
+export const LineRow = memo(function LineRow(props: Props) {
+  const { line, people, foreign, brush, isSelected, format, onPress, onEdit } = props;
+  const styles = useStyles();
+  const { locale } = useServices();
+  const assignees = people.filter(({ id }) => line.shares.some(({ personId }) => personId === id));
+  const name =
+    (line.quantity === 1 ? '' : `${formatQuantity(line.quantity, locale)} × `) + lineName(line);
+  const who = listOf(assignees.map((person) => person.name)) || 'unassigned';
+  const note = noteOn(line, assignees);
+  const isDoubtful = needsCheck(line);
+
+  return (
+    <View
+      testID="line"
+      style={[styles.row, isSelected && styles.selected, isDoubtful && styles.doubtful]}
+    >
+      <Tappable
+        role={brush ? 'checkbox' : 'button'}
+        {...(brush && { 'aria-checked': isPainted(line, brush) })}
+        aria-label={[name, who, note].filter(Boolean).join(', ')}
+        onPress={() => onPress(line, isSelected)}
+        style={styles.main}
+      >
+        {isDoubtful && <Icon name="alert-triangle" size={16} color="warning" />}
+        {!!line.followsLineId && <Icon name="corner-down-right" size={16} />}
+        <Row fill wrap style={styles.wrapping}>
+          <Column style={styles.words}>
+            <Text numberOfLines={2}>{name}</Text>
+            {note && (
+              <Text variant="caption" color={isDoubtful ? 'warning' : 'muted'} numberOfLines={1}>
+                {note}
+              </Text>
+            )}
+          </Column>
+          {assignees.length === 0 && <View style={styles.nobody} />}
+          {assignees.length > 2 && assignees.length === people.length ? (
+            <View style={styles.everyone}>
+              <Text variant="caption" color="onAccent">
+                All
+              </Text>
+            </View>
+          ) : (
+            assignees.length > 0 && <Avatars people={assignees} most={3} />
+          )}
+        </Row>
+      </Tappable>
+      <Tappable
+        aria-label={`Edit ${lineName(line)}, ${format(line.amountMinor)}`}
+        onPress={() => onEdit(line)}
+        style={styles.amount}
+      >
+        <Amounts
+          amountMinor={line.amountMinor}
+          originalMinor={line.originalMinor}
+          {...{ foreign, format }}
+        />
+        <Icon name="chevron-right" size={18} />
+      </Tappable>
+    </View>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.hairline,
+    backgroundColor: colors.surface,
+  },
+  selected: { backgroundColor: colors.accentSoft },
+  doubtful: { backgroundColor: colors.warningSoft },
+  main: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    flexBasis: 160,
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: 48,
+    paddingLeft: space.lg,
+    paddingVertical: space.xs,
+  },
+  wrapping: { rowGap: 2 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  amount: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: space.xs,
+    minWidth: 100,
+    maxWidth: '100%',
+    paddingLeft: space.sm,
+    paddingRight: space.lg,
+  },
+  nobody: {
+    width: 24,
+    height: 24,
+    borderRadius: radius.round,
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+  },
+  everyone: {
+    paddingHorizontal: 10,
+    paddingVertical: space.xs,
+    borderRadius: radius.round,
+    backgroundColor: colors.accent,
+  },
+}));

@@ -1,0 +1,51 @@
+import { convertReceipt, ensure, formatMoney, isConverted } from '@tallyslip/core';
+import { Button } from '@/components/Button';
+import { useClose } from '@/components/leaving';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { NumberField } from '@/components/TextField';
+import { useEntryForm } from '@/components/use-entry-form';
+import type { Scoped } from '../receipt-scope';
+import { parseMagnitude, typedMagnitude } from './typed-shares';
+
+export function ChargedSheet({ scope: { ledger, receipt, breakdown, locale, change } }: Scoped) {
+  const close = useClose();
+  const { foreign = ledger.settlement } = receipt;
+  const home = { currency: ledger.settlement, locale };
+  const total = receipt.printedTotalMinor ?? 0;
+  const form = useEntryForm(
+    { charged: isConverted(receipt) ? typedMagnitude(total, home) : '' },
+    {
+      charged: ({ charged }) =>
+        ensure(parseMagnitude(charged, home) > 0, 'The amount charged must be more than 0.'),
+    },
+  );
+  const convert = () =>
+    form.submit(async ({ charged }) => {
+      if (await change(convertReceipt(parseMagnitude(charged, home)))) close();
+    });
+  const disabledReason =
+    breakdown.differenceMinor === 0
+      ? undefined
+      : `Make the lines add up in ${foreign.currencyCode} first`;
+
+  return (
+    <Sheet
+      title={`What did ${formatMoney(receipt.foreign?.totalMinor ?? total, foreign, locale)} cost?`}
+      hasUnsavedInput={form.isDirty}
+      footer={<Button fill label="Convert" disabledReason={disabledReason} onPress={convert} />}
+    >
+      <Text color="muted">
+        Enter what the card was charged, with any fees, as the bank shows it. Every line is scaled
+        to sum to exactly that.
+      </Text>
+      <NumberField
+        autoFocus
+        label="Amount charged"
+        suffix={home.currency.currencyCode}
+        onSubmitEditing={convert}
+        {...form.field('charged')}
+      />
+    </Sheet>
+  );
+}

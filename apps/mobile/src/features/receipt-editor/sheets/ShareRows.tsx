@@ -1,0 +1,135 @@
+import { attempt, parseWeight, type Person, type Split } from '@tallyslip/core';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '@/components/Avatar';
+import { IconButton } from '@/components/Button';
+import { Row } from '@/components/layout';
+import { CheckRow, ListRow } from '@/components/rows';
+import { withChoice } from '@/components/selection';
+import { Text } from '@/components/Text';
+import { NumberField } from '@/components/TextField';
+import { space } from '@/theme';
+import type { Scoped } from '../receipt-scope';
+import { forPeople, parseMagnitude, type TypedShares } from './typed-shares';
+
+interface SplitProps extends Scoped {
+  /** Undefined while the form cannot be worked out. */
+  split: Split | undefined;
+}
+
+function LiveShare({ scope, split, person }: SplitProps & { person: Person }) {
+  const share = split?.shares.find(({ personId }) => personId === person.id);
+  return share ? <Text variant="strong">{scope.format(share.amountMinor)}</Text> : null;
+}
+
+/** Each person's share, where the organizer does not choose who takes part. */
+export function ShareList({ scope, split }: SplitProps) {
+  return scope.ledger.people
+    .filter(({ id }) => split?.shares.some(({ personId }) => personId === id))
+    .map((person) => (
+      <View key={person.id} accessible testID="share">
+        <ListRow
+          leading={<Avatar person={person} size={28} />}
+          label={person.name}
+          trailing={<LiveShare {...{ scope, split, person }} />}
+        />
+      </View>
+    ));
+}
+
+interface ChoiceProps extends SplitProps {
+  typed: TypedShares;
+  onChange(typed: TypedShares): void;
+  /** What stands beside a ticked person. */
+  control?: ((person: Person) => ReactNode) | undefined;
+}
+
+/** A checkbox for each person, with their share as it would be. */
+export function PeopleChecklist({ scope, split, typed, onChange, control }: ChoiceProps) {
+  const ticked = Object.keys(typed);
+  return scope.ledger.people.map((person) => (
+    <CheckRow
+      key={person.id}
+      leading={<Avatar person={person} size={28} />}
+      label={person.name}
+      trailing={<LiveShare {...{ scope, split, person }} />}
+      value={ticked.includes(person.id)}
+      onChange={(on) => onChange(forPeople(typed, withChoice(ticked, person.id, on)))}
+      control={ticked.includes(person.id) && control?.(person)}
+    />
+  ));
+}
+
+/** A checkbox and an amount for each person. */
+export function AmountChecklist({
+  scope,
+  typed,
+  onChange,
+}: Omit<ChoiceProps, 'split' | 'control'>) {
+  const amountField = ({ id, name }: Person) => {
+    const text = typed[id] ?? '';
+    return (
+      <View style={[styles.amount, text.length > 9 && styles.longAmount]}>
+        <NumberField
+          hideLabel
+          label={`Amount for ${name}`}
+          placeholder={scope.format(0)}
+          value={text}
+          error={text.trim() ? attempt(() => parseMagnitude(text, scope)).error : undefined}
+          onChangeText={(text) => onChange({ ...typed, [id]: text })}
+          style={styles.right}
+        />
+      </View>
+    );
+  };
+  return (
+    <PeopleChecklist {...{ scope, typed, onChange }} split={undefined} control={amountField} />
+  );
+}
+
+export function WeightStepper({
+  name,
+  value,
+  onChange,
+}: {
+  name: string;
+  value: string;
+  onChange(value: string): void;
+}) {
+  const weight = attempt(() => parseWeight(value)).value ?? 0;
+  return (
+    <Row style={styles.stepper}>
+      <IconButton
+        icon="minus"
+        color="accent"
+        label={`One less for ${name}`}
+        disabled={weight <= 1}
+        onPress={() => onChange(String(weight - 1))}
+      />
+      <View style={{ width: 44 + 10 * Math.min(value.length, 12) }}>
+        <NumberField
+          hideLabel
+          label={`Weight for ${name}`}
+          inputMode="numeric"
+          value={value}
+          onChangeText={onChange}
+          style={styles.centre}
+        />
+      </View>
+      <IconButton
+        icon="plus"
+        color="accent"
+        label={`One more for ${name}`}
+        onPress={() => onChange(String(weight + 1))}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  amount: { width: 124, paddingVertical: space.xs },
+  longAmount: { width: 200 },
+  right: { textAlign: 'right' },
+  centre: { textAlign: 'center' },
+  stepper: { gap: 0, paddingVertical: space.xs },
+});

@@ -1,0 +1,85 @@
+import {
+  ensure,
+  formatBasisPoints,
+  parsePercent,
+  toBasisPoints,
+  type Adjustment,
+  type AdjustmentKind,
+} from '@tallyslip/core';
+import type { Rules } from '@/components/use-entry-form';
+import {
+  parseMagnitude,
+  parseShares,
+  typedMagnitude,
+  typeShares,
+  type Notation,
+  type TypedShares,
+} from './typed-shares';
+
+export interface AdjustmentValues {
+  kind: AdjustmentKind;
+  inputType: Adjustment['inputType'];
+  value: string;
+  spread: Adjustment['allocation'] | 'lines';
+  shares: TypedShares;
+  lineIds: readonly string[];
+}
+
+export const newAdjustmentValues = (kind: AdjustmentKind): AdjustmentValues => ({
+  kind,
+  inputType: 'amount',
+  value: '',
+  spread: 'proportional',
+  shares: {},
+  lineIds: [],
+});
+
+export function adjustmentValues(adjustment: Adjustment, notation: Notation): AdjustmentValues {
+  const { kind, inputType, value, allocation, customShares = [], onlyLines } = adjustment;
+  const basisPoints = inputType === 'percent' ? value : onlyLines?.basisPoints;
+  return {
+    kind,
+    inputType: basisPoints === undefined ? 'amount' : 'percent',
+    value:
+      basisPoints === undefined
+        ? typedMagnitude(value, notation)
+        : formatBasisPoints(basisPoints, notation.locale),
+    spread: onlyLines ? 'lines' : allocation,
+    shares: typeShares(customShares, notation),
+    lineIds: onlyLines?.lineIds ?? [],
+  };
+}
+
+function parseValue({ inputType, value }: AdjustmentValues, notation: Notation): number {
+  if (inputType === 'amount') return parseMagnitude(value, notation);
+  const basisPoints = toBasisPoints(parsePercent(value, notation.locale));
+  ensure(basisPoints !== null, 'A rate finer than 0.01% cannot be stored. Use its amount instead.');
+  return basisPoints;
+}
+
+export const adjustmentRules = (notation: Notation): Rules<AdjustmentValues> => ({
+  value: (values) => parseValue(values, notation),
+  shares: ({ spread, shares }) => spread === 'custom' && parseShares(shares, notation),
+  lineIds: ({ spread, lineIds }) =>
+    ensure(spread !== 'lines' || lineIds.length > 0, 'Tick at least one line.'),
+});
+
+/** `base` brings along what the form does not show. */
+export function toAdjustment(
+  base: Pick<Adjustment, 'id'> & Partial<Adjustment>,
+  values: AdjustmentValues,
+  notation: Notation,
+): Adjustment {
+  const { customShares, onlyLines, label, ...kept } = base;
+  const { kind, inputType, spread, lineIds } = values;
+  const value = parseValue(values, notation);
+  const common = { ...kept, ...(label && kind === base.kind && { label }), kind, inputType, value };
+  if (spread === 'custom')
+    return { ...common, allocation: spread, customShares: parseShares(values.shares, notation) };
+  if (spread !== 'lines') return { ...common, allocation: spread };
+  return {
+    ...common,
+    allocation: 'custom',
+    onlyLines: { lineIds, ...(inputType === 'percent' && { basisPoints: value }) },
+  };
+}
