@@ -6,15 +6,19 @@ import { EmptyState } from '@/components/EmptyState';
 import { Column } from '@/components/layout';
 import { LIST_PADDING, ScreenScroll } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { useSize } from '@/components/use-size';
 import { useFormat } from '@/state/hooks';
 import { space, typeScale } from '@/theme';
 import { ReceiptRow } from './ReceiptRow';
 
 const FIGURE_WIDTH_EM = 0.6;
-const HERO_MARGINS = 120;
+const HERO_MARGINS = 88;
+const NARROW_CARD = 340;
 
 function TotalSpent({ ledger }: { ledger: Ledger }) {
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
+  const { size: card, onLayout } = useSize();
+  const width = card?.width ?? NARROW_CARD;
   const total = useFormat(ledger.settlement)(totalSpent(ledger));
   const variant = (['display', 'figure', 'title'] as const).find(
     (size) =>
@@ -24,18 +28,20 @@ function TotalSpent({ ledger }: { ledger: Ledger }) {
   const reviewed = spending.filter(({ reviewState }) => reviewState === 'reviewed').length;
   const uncounted = uncountedReceipts(ledger).length;
   return (
-    <HeroCard label="Total spent">
-      <Text variant={variant ?? 'heading'} color="onHero">
-        {total}{' '}
-        <Text variant="strong" color="onHeroMuted" style={{ letterSpacing: 0 }}>
-          {ledger.settlement.currencyCode}
+    <Column onLayout={onLayout} style={{ paddingVertical: space.sm }}>
+      <HeroCard label="Total spent">
+        <Text variant={variant ?? 'heading'} color="onHero">
+          {total}{' '}
+          <Text variant="strong" color="onHeroMuted" style={{ letterSpacing: 0 }}>
+            {ledger.settlement.currencyCode}
+          </Text>
         </Text>
-      </Text>
-      <Text variant="detail" color="onHeroMuted">
-        {reviewed} of {countOf(spending.length, 'receipt')} reviewed
-        {uncounted > 0 && ` · ${uncounted} not counted yet`}
-      </Text>
-    </HeroCard>
+        <Text variant="detail" color="onHeroMuted">
+          {reviewed} of {countOf(spending.length, 'receipt')} reviewed
+          {uncounted > 0 && ` · ${uncounted} not counted yet`}
+        </Text>
+      </HeroCard>
+    </Column>
   );
 }
 
@@ -56,11 +62,7 @@ export function ReceiptsTab({ ledger }: { ledger: Ledger }) {
       data={ledger.receipts}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ReceiptRow ledger={ledger} receipt={item} />}
-      ListHeaderComponent={
-        <Column style={{ paddingVertical: space.sm }}>
-          <TotalSpent ledger={ledger} />
-        </Column>
-      }
+      ListHeaderComponent={<TotalSpent ledger={ledger} />}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={LIST_PADDING}
     />

@@ -1,9 +1,9 @@
 import type { Corners, Line } from '@tallyslip/core';
 import { View } from 'react-native';
+import { useSize } from '@/components/use-size';
 import { radius, themedStyles } from '@/theme';
 import { frameFor, PagePicture, placement } from './PagePicture';
 import { usePageImage } from './use-page-image';
-import { useSize } from './use-size';
 import { viewOfLine } from './viewport';
 
 /** The strip of the source that a line was read from, to correct it by while the sheet hides the rest. */

@@ -4,9 +4,9 @@ import { useWindowDimensions, View } from 'react-native';
 import { IconButton, TextButton } from '@/components/Button';
 import { Waiting } from '@/components/Progress';
 import { Text } from '@/components/Text';
+import { useSize } from '@/components/use-size';
 import { radius, space, themedStyles } from '@/theme';
 import { usePageImage } from './use-page-image';
-import { useSize } from './use-size';
 import { ZoomablePage, type PageControls } from './ZoomablePage';
 
 const SHARE_OF_SCREEN = 0.26;
