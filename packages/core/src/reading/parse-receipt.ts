@@ -3,7 +3,7 @@ import { billOf } from './details/bill';
 import { foreignCurrencyOf } from './details/currency';
 import { dateOf } from './details/date';
 import { merchantOf } from './details/merchant';
-import { rowsOf } from './layout/rows';
+import { rowsOf, type Row } from './layout/rows';
 import { doubtfulRows } from './meaning/doubts';
 import { entriesOf, textOf, type Entry, type OtherReadings } from './meaning/entries';
 import { solve, type Solution } from './meaning/search';
@@ -15,12 +15,14 @@ export interface Analysis extends Solution {
   foreign: Currency | null;
 }
 
-export function analyse(
-  lines: readonly RecognizedLine[],
-  home: Currency,
-  others: OtherReadings = new Map(),
-): Analysis {
-  const rows = rowsOf(lines);
+/** A reading that costs no more than this needs no second opinion. */
+export const CONVINCING = 2;
+
+/** Slopes to try where the rows' own leave each price beside the wrong name. */
+const LEANS = [0.025, -0.025, 0.05, -0.05, 0.085, -0.085];
+const LEAN_COST = 15;
+
+function analyseRows(rows: readonly Row[], home: Currency, others: OtherReadings): Analysis {
   const texts = rows.map((row) => textOf(row));
   const entriesIn = ({ minorExponent }: Currency) =>
     entriesOf(rows, notationOf(texts, minorExponent), others);
@@ -28,6 +30,21 @@ export function analyse(
   const foreign = foreignCurrencyOf(asHome, home);
   const entries = foreign ? entriesIn(foreign) : asHome;
   return { entries, foreign, ...solve(entries) };
+}
+
+export function analyse(
+  lines: readonly RecognizedLine[],
+  home: Currency,
+  others: OtherReadings = new Map(),
+): Analysis {
+  let best = analyseRows(rowsOf(lines), home, others);
+  for (const lean of LEANS) {
+    if (best.cost <= CONVINCING) break;
+    const leaning = analyseRows(rowsOf(lines, lean), home, others);
+    const cost = leaning.cost + 0.5 + LEAN_COST * Math.abs(lean);
+    if (cost < best.cost) best = { ...leaning, cost };
+  }
+  return best;
 }
 
 export function readingOf({ entries, steps, foreign }: Analysis, context: ReadingContext): Reading {

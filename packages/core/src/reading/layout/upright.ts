@@ -18,11 +18,11 @@ export interface Box {
 
 const CHARACTER_WIDTH = 0.5;
 
-const across = ([a, b, c, d]: Corners): Point => ({
+export const across = ([a, b, c, d]: Corners): Point => ({
   x: (b.x - a.x + c.x - d.x) / 2,
   y: (b.y - a.y + c.y - d.y) / 2,
 });
-const down = ([a, b, c, d]: Corners): Point => across([a, d, c, b]);
+export const down = ([a, b, c, d]: Corners): Point => across([a, d, c, b]);
 const middle = (corners: Corners): Point => ({
   x: sumOf(corners, ({ x }) => x) / 4,
   y: sumOf(corners, ({ y }) => y) / 4,

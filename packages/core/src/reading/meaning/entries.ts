@@ -5,6 +5,8 @@ import {
   figuresIn,
   mendNumbers,
   misreadingsOf,
+  SLIGHT_SLIP,
+  standsOut,
   type Figure,
   type Notation,
 } from '../words/figures';
@@ -16,6 +18,8 @@ export interface Entry {
   text: string;
   wording: Wording;
   topic: Topic;
+  /** From 0 to 1. A keyword among other words may be part of an item's name. */
+  certainty: number;
   figures: readonly Figure[];
   /** The figure that ends the row. */
   price: Figure | undefined;
@@ -40,27 +44,42 @@ export function textOf(row: Row, others?: OtherReadings): string {
   return mendNumbers(text.slice(-ROW_LENGTH).normalize('NFKC').slice(-ROW_LENGTH));
 }
 
+/** These words are in no item's name. */
+const UNMISTAKABLE: readonly Topic[] = ['tax', 'includedTax', 'subtotal', 'saved'];
+
+function certaintyOf(topic: Topic, { purity }: Wording): number {
+  const least = UNMISTAKABLE.includes(topic) ? 0.7 : 0;
+  return topic === 'plain' ? 0 : Math.min(1, Math.max(least, 2 * purity - 0.4));
+}
+
 function entryOf(row: Row, notation: Notation, others: OtherReadings): Entry {
   const text = textOf(row);
-  const wording = wordingOf(text);
-  const figures = figuresIn(text, notation);
-  const last = figures.at(-1);
-  const topic = topicOf(wording);
   const other = row.some(({ line }) => others.has(line)) ? textOf(row, others) : '';
+  const [first, second] = [wordingOf(text), wordingOf(other)];
+  const wording = second.purity > first.purity ? second : first;
+  const topic = topicOf(wording);
+  const misreadings = [
+    ...misreadingsOf(text, notation),
+    ...figuresIn(other, notation)
+      .slice(-1)
+      .map((figure) => ({ ...figure, cost: 0.5 })),
+    ...misreadingsOf(other, notation).map((figure) => ({ ...figure, cost: figure.cost + 0.5 })),
+  ];
+  const figures = figuresIn(text, notation);
+  const last = figures.at(-1) ?? misreadings.find(({ cost }) => cost === SLIGHT_SLIP);
+  const isPrice =
+    last &&
+    (wording.purity > 0.5 || !SENTENCE.test(text.slice(last.end))) &&
+    (wording.purity > 0.8 || !row[0]!.line.corners || standsOut(text, last, notation));
   return {
     row,
     text,
     wording,
     topic,
+    certainty: certaintyOf(topic, wording),
     figures,
-    price:
-      last && (wording.purity > 0.5 || !SENTENCE.test(text.slice(last.end))) ? last : undefined,
-    misreadings: [
-      ...figuresIn(other, notation)
-        .slice(-1)
-        .map((figure) => ({ ...figure, cost: 0.5 })),
-      ...[text, other].flatMap((one) => misreadingsOf(one, notation)),
-    ],
+    price: isPrice ? last : undefined,
+    misreadings,
     inColumn: true,
   };
 }
@@ -80,13 +99,11 @@ function markColumn(entries: readonly Entry[]): Entry[] {
 
 /** "TOTAL" on a row of its own names the bare amount next to it. */
 function lendLabel(entry: Entry, at: number, entries: readonly Entry[]): Entry {
-  if (!entry.price || entry.topic !== 'plain' || entry.wording.letters > 3) return entry;
+  if (!entry.price || entry.topic !== 'plain' || entry.wording.letters > 2) return entry;
   const label = [entries[at - 1], entries[at + 1]].find(
-    (near) => near && !near.price && near.wording.purity > 0.7,
+    (near) => near && near.certainty > 0.9 && !near.price && near.misreadings.length === 0,
   );
-  return label
-    ? { ...entry, topic: label.topic, wording: { ...label.wording, purity: 0.6 } }
-    : entry;
+  return label ? { ...entry, topic: label.topic, wording: label.wording, certainty: 0.6 } : entry;
 }
 
 export const entriesOf = (

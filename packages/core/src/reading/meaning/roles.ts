@@ -19,14 +19,16 @@ export interface Role {
 
 type Costs = Partial<Record<Act, number>>;
 
-const PLAIN: Costs = { item: 0, subtotal: 2, charge: 2.5, total: 4, reduction: 6, note: 6.5 };
+const PLAIN = { item: 0, subtotal: 2, charge: 2.5, total: 4, reduction: 6, note: 6.5 };
+
+const COUNTING: readonly Act[] = ['item', 'reduction', 'charge', 'subtotal', 'total'];
 
 const COSTS: Record<Topic, Costs> = {
   plain: PLAIN,
-  subtotal: { subtotal: 0, total: 3, note: 4.5, item: 9 },
+  subtotal: { subtotal: 0, total: 3, note: 4.5 },
   net: { subtotal: 0, note: 0.5, total: 1.5, charge: 3, item: 4 },
-  total: { total: 0, subtotal: 0.2, note: 4.5, charge: 5, item: 9 },
-  due: { total: 0.1, subtotal: 0.5, note: 3, item: 9 },
+  total: { total: 0, subtotal: 0.2, note: 4.5, charge: 5 },
+  due: { total: 0.1, subtotal: 0.5, note: 3 },
   tax: { charge: 0, note: 1.5, subtotal: 2, total: 3, item: 6 },
   includedTax: { note: 0, charge: 1, subtotal: 1, total: 2 },
   fee: { charge: 0, item: 0.8, note: 2.5, subtotal: 3, total: 4 },
@@ -42,15 +44,15 @@ const COSTS: Record<Topic, Costs> = {
   aside: { note: 0, item: 4 },
 };
 
-const mapCosts = (costs: Costs, change: (cost: number, act: Act) => number): Costs =>
-  Object.fromEntries(Object.entries(costs).map(([act, cost]) => [act, change(cost, act as Act)]));
+const NEVER = 9;
 
-/** A keyword among other words may be part of an item's name. */
-function costsOf({ topic, wording: { purity } }: Entry): Costs {
-  const costs = COSTS[topic];
-  if (topic === 'plain' || purity > 0.75) return costs;
-  const doubted = mapCosts(costs, (cost) => cost + Math.max(0, 2 - 5 * purity));
-  return { ...doubted, item: Math.min(costs.item ?? 9, Math.max(0, 6 * purity - 1.5)) };
+function costOf(act: Act, { topic, certainty }: Entry): number {
+  const [ifKeyword, ifName] = [COSTS[topic][act] ?? NEVER, PLAIN[act]];
+  // Either way the likeliest role is free, so that a long receipt gathers no cost.
+  return Math.max(
+    0,
+    certainty * ifKeyword + (1 - certainty) * ifName - 6 * certainty * (1 - certainty),
+  );
 }
 
 /** The row's price times a quantity is a neighbour's price. */
@@ -85,31 +87,34 @@ function noteRole(entries: readonly Entry[], at: number, cost: number): Role {
   return { act: 'note', amount: 0, cost: least, ...(habit && { habit: `note ${habit}` }) };
 }
 
-function rolesAt(printed: Minor, { note, ...costs }: Costs, { wording, topic }: Entry): Role[] {
+function rolesAt(printed: Minor, entry: Entry): Role[] {
+  const { wording, topic } = entry;
   const size = Math.abs(printed);
-  const roles = (Object.entries(costs) as [Act, number][]).flatMap(([act, cost]): Role[] => {
+  const roles = COUNTING.flatMap((act): Role[] => {
+    const cost = costOf(act, entry);
+    const habit = wording.phrase && { habit: `${act} ${wording.phrase}` };
     if (act === 'reduction') {
-      const habit = wording.phrase && { habit: `reduction ${wording.phrase}` };
-      return [{ act, amount: -size, cost: printed < 0 && topic !== 'saved' ? 0 : cost, ...habit }];
+      const signed =
+        printed < 0 && !['tender', 'change', 'total', 'subtotal', 'tax'].includes(topic);
+      return [{ act, amount: -size, cost: signed ? 0 : cost, ...habit }];
     }
-    if (printed > 0) return [{ act, amount: size, cost }];
+    if (printed > 0) return [{ act, amount: size, cost, ...(act === 'item' && habit) }];
     // The minus may be a dash that leads to the price.
     const unsigned = { act, amount: size, cost: cost + 3, habit: `dash ${act} ${topic}` };
     return act === 'item' ? [unsigned] : [{ act, amount: printed, cost }, unsigned];
   });
-  return size > 0 ? roles : [];
+  return size > 0 ? roles.filter(({ cost }) => cost < NEVER) : [];
 }
 
 /** Every role that a row could plausibly have. None where it has no amount. */
 export function rolesOf(entries: readonly Entry[], at: number): Role[] {
   const entry = entries[at]!;
   const { price, figures, misreadings, inColumn } = entry;
-  const costs = costsOf(entry);
   const note: Role = price?.minor
-    ? noteRole(entries, at, costs.note!)
+    ? noteRole(entries, at, costOf('note', entry))
     : { act: 'note', amount: 0, cost: 0 };
   // Where nothing speaks for counting a row, it stays a note.
-  const reluctance = note.cost === 0 ? 0.3 : 0;
+  const reluctance = note.cost === 0 && !(price && price.minor < 0) ? 0.3 : 0;
   const amounts = [
     ...figures.slice(-3).map((figure) => ({ ...figure, cost: figure === price ? 0 : 2.5 })),
     ...(inColumn || entry.topic !== 'plain' ? misreadings : []).filter(
@@ -117,7 +122,7 @@ export function rolesOf(entries: readonly Entry[], at: number): Role[] {
     ),
   ];
   const roles = amounts.flatMap(({ minor, cost }) =>
-    rolesAt(minor, costs, entry).map(({ habit, ...role }) => ({
+    rolesAt(minor, entry).map(({ habit, ...role }) => ({
       ...role,
       cost: role.cost + cost + reluctance,
       ...(habit && cost === 0 && { habit }),

@@ -1,6 +1,6 @@
 import type { Minor } from '../../model/types';
 import type { Entry } from './entries';
-import { costOfEnding } from './payments';
+import { announcedTotal, costOfEnding } from './payments';
 import { rolesOf, type Role } from './roles';
 
 /** A row's chosen role. `unmet` marks a subtotal or total that the rows above it do not make. */
@@ -34,6 +34,7 @@ interface Path {
 /** The costs of giving up. They cap how far-fetched a reading may be for the sake of adding up. */
 const UNMET = { subtotal: 9, total: 11.5 };
 const NO_TOTAL = 13;
+const TOTAL_ABOVE = 2.5;
 /** Paths kept from row to row. */
 const BEAM = 96;
 const HABIT_COST = 0.05;
@@ -54,6 +55,8 @@ function placeOf({ act }: Role, { topic }: Entry, part: Part): [cost: number, ne
       return part === 'charges'
         ? [topic === 'subtotal' ? 1 : 0, part]
         : [part === 'head' ? Infinity : 0, 'subtotalled'];
+    case 'total':
+      return [part === 'head' ? 3 : 0, part];
     default:
       return [0, part];
   }
@@ -99,6 +102,8 @@ function stepsOf(last: Path): Step[] {
 export function solve(entries: readonly Entry[]): Solution {
   let paths: Path[] = [{ cost: 0, part: 'head', sum: 0, checked: 0, charges: 0, habits: [] }];
   let best: Path = { ...paths[0]!, cost: Infinity };
+  const totalAt = announcedTotal(entries);
+  const total = entries[totalAt]?.price?.minor;
 
   for (const [at, entry] of entries.entries()) {
     const [leader] = paths;
@@ -112,9 +117,17 @@ export function solve(entries: readonly Entry[]): Solution {
         // Only what was plainly printed may stand as a total that nothing confirms.
         if (unmet && (path !== leader || role.amount !== entry.price?.minor)) continue;
         const extended = extend(path, entry, { at, role, unmet });
+        if (
+          extended.part === 'head' &&
+          role.act === 'note' &&
+          at >= totalAt &&
+          entry.price?.minor === total
+        ) {
+          extended.cost = path.cost;
+        }
         if (extended.cost >= best.cost) continue;
         if (role.act === 'total') {
-          if (unmet && entry.topic === 'plain') continue;
+          if (unmet && entry.certainty < 0.2) continue;
           extended.cost += costOfEnding(entries, at, role.amount);
           if (extended.cost < best.cost) best = extended;
         } else {
@@ -125,7 +138,13 @@ export function solve(entries: readonly Entry[]): Solution {
     }
     paths = [...next.values()].sort((a, b) => a.cost - b.cost).slice(0, BEAM);
   }
-  const [open] = paths;
-  if (open && open.cost + NO_TOTAL < best.cost) best = { ...open, cost: open.cost + NO_TOTAL };
+  for (const open of paths) {
+    const role: Role = { act: 'total', amount: open.sum, cost: TOTAL_ABOVE };
+    const ended =
+      open.sum === total
+        ? extend(open, entries[totalAt]!, { at: totalAt, role, unmet: false })
+        : { ...open, cost: open.cost + NO_TOTAL };
+    if (ended.cost < best.cost) best = ended;
+  }
   return { cost: best.cost, steps: stepsOf(best) };
 }

@@ -42,16 +42,14 @@ for (const keyword of [...CUE_OF.keys()].sort((a, b) => b.length - a.length)) {
 const withEachLetter = (word: string, replacement: string) =>
   [...word].map((_, at) => word.slice(0, at) + replacement + word.slice(at + 1));
 
-/** Each distinct keyword with one letter wrong, and with one lost. */
+/** A short keyword misread is too often another word: "side" is not "solde". A total is worth it. */
 const BY_MISREADING = new Map(
-  [...CUE_OF.keys()]
-    .filter(({ length }) => length >= DISTINCT_LENGTH)
-    .reverse()
-    .flatMap((keyword) =>
-      [...withEachLetter(keyword, '?'), ...withEachLetter(keyword, '')].map(
-        (misreading) => [misreading, keyword] as const,
-      ),
-    ),
+  [...CUE_OF].reverse().flatMap(([keyword, cue]) => {
+    const spare = keyword.length - DISTINCT_LENGTH - (cue === 'total' ? 0 : 1);
+    const wrong = spare >= 0 ? withEachLetter(keyword, '?') : [];
+    const lost = spare >= (cue === 'total' ? 0 : 1) ? withEachLetter(keyword, '') : [];
+    return [...wrong, ...lost].map((misreading) => [misreading, keyword] as const);
+  }),
 );
 
 const misreadKeyword = (word: string) =>
@@ -80,7 +78,7 @@ export function wordingOf(text: string): Wording {
     );
     const keyword = misread ? misreadKeyword(misread) : exact;
     if (keyword) found.push(keyword);
-    covered += misread ? misread.length - 2 : (exact?.length ?? 0);
+    covered += misread ? misread.length - 1.5 : (exact?.length ?? 0);
     at += (misread ?? exact)?.length ?? 1;
   }
   return {

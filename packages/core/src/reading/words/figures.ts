@@ -66,35 +66,54 @@ export function figuresIn(text: string, notation: Notation): Figure[] {
 
 export function notationOf(texts: readonly string[], minorExponent: number): Notation {
   const rowsEndingIn = (pattern: RegExp) => texts.filter((text) => pattern.test(text)).length;
-  const withTwo = rowsEndingIn(/(^|[^\d.])(\d+[.,]\d{3}|\d*)[.,]\d\d\D{0,5}$/);
-  const withThree = rowsEndingIn(/\d[.,]\d{3}\D{0,5}$/);
-  const decimals =
-    minorExponent === 3 && withThree > withTwo
-      ? 3
-      : withTwo > withThree / 2 && minorExponent >= 2
-        ? 2
-        : 0;
-  return { printedDecimals: decimals, minorExponent };
+  const two = rowsEndingIn(/(^|[^\d.:])(\d+[.,]\d{3}|\d*)[.,]\d\d\D{0,5}$/);
+  const three = rowsEndingIn(/\d[.,]\d{3}\D{0,3}$/);
+  const whole = rowsEndingIn(/( {2}|[¥$€£])[1-9]\d{1,5}\D{0,2}$/);
+  if (minorExponent === 3 && three > two) return { printedDecimals: 3, minorExponent };
+  const hasCents = minorExponent >= 2 && two > three / 2 + whole / 4;
+  return { printedDecimals: hasCents ? 2 : 0, minorExponent };
 }
 
+/** Without decimals, only its grouping, its sign or its place tells a price from other numbers. */
+export function standsOut(text: string, { start, end }: Figure, notation: Notation): boolean {
+  const [before, number] = [text.slice(0, start), text.slice(start, end)];
+  if (notation.printedDecimals > 0 || /\D/.test(number)) return true;
+  const signed = /([¥$€£₩₹฿\\]|Rp\.?) ?$/.test(before) || /^ ?[円元€]/.test(text.slice(end));
+  return signed || (number.length > 1 && /(^| {2})-?$/.test(before));
+}
+
+type Slip = readonly [garbled: RegExp, repaired: string, cost: number];
+
+/** What is left of these is still plainly a price. */
+export const SLIGHT_SLIP = 0.3;
+
 /** How recognizers garble a price at the end of a row, and how far-fetched each repair is. */
-const SLIPS: readonly [garbled: RegExp, repaired: string, cost: number][] = [
+const SLIPS_WITH_CENTS: readonly Slip[] = [
   // A tax letter, or a currency sign, read as one more digit.
-  [/([.,]\d\d)\d(\D{0,3})$/, '$1$2', 1],
-  // The decimal mark read as another sign, or lost.
-  [/(\d)[ :;'-](\d\d\D{0,3})$/, '$1.$2', 1],
-  [/((?:^|[^\d.,])\d{0,3})(\d\d\D{0,3})$/, '$1.$2', 2],
-  // A whole price among prices with decimals.
-  [/((?:^|[^\d.,])\d{1,4})(\D{0,3})$/, '$1.00$2', 2.5],
+  [/([.,]\d\d)\d( ?[^\d\s%]?)$/, '$1$2', SLIGHT_SLIP],
+  // A last zero left off.
+  [/((?:^|[ $])\d{1,3}[.,]\d)( [A-Z])?$/, '$10$2', SLIGHT_SLIP],
   // Two columns run together.
-  [/([.,]\d\d)(\d+[.,]\d\d\D{0,3})$/, '$1 $2', 0.5],
+  [/([.,]\d\d)(\d+[.,]\d\d\D{0,3})$/, '$1 $2', SLIGHT_SLIP],
+  // The decimal mark read as another sign, or lost.
+  [/(\d)[ :;'-]{1,2}(\d\d\D{0,3})$/, '$1.$2', 1],
+  [/((?:^|[ $])\d{0,3})(\d\d ?\D?)$/, '$1.$2', 1.5],
+  // A whole price among prices with decimals.
+  [/((?:^| {2}|[$€£])\d{1,4})( ?\D?)$/, '$1.00$2', 3],
+  // A currency sign read as a first digit.
+  [/(^| )[1-35-9](\d+[.,]\d\d\D{0,3})$/, '$1$2', 3.5],
+];
+const SLIPS: readonly Slip[] = [
   // Thousands set off by a space.
-  [/(\d) (\d{3}(?:[.,]\d\d)?\D{0,4})$/, '$1$2', 1],
+  [/(\d) (\d{3}(?:[.,]\d\d)?\D{0,4})$/, '$1$2', 0.5],
 ];
 
 /** What else the end of a row may have said. Only arithmetic can make one of these count. */
 export const misreadingsOf = (text: string, notation: Notation) =>
-  SLIPS.flatMap(([garbled, repaired, cost]) => {
-    const figure = garbled.test(text) && figuresIn(text.replace(garbled, repaired), notation).pop();
-    return figure ? [{ ...figure, cost }] : [];
-  });
+  [...(notation.printedDecimals === 2 ? SLIPS_WITH_CENTS : []), ...SLIPS].flatMap(
+    ([garbled, repaired, cost]) => {
+      const figure =
+        garbled.test(text) && figuresIn(text.replace(garbled, repaired), notation).pop();
+      return figure ? [{ ...figure, cost }] : [];
+    },
+  );

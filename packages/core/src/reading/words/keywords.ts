@@ -29,18 +29,18 @@ export const KEYWORDS: Record<string, Partial<Record<Cue, string>>> = {
       'total, totl, ttl, tot, tl, grand total, amount, amt, total sale, order total, check total, bill total, purchase',
     due: 'due, balance, bal, to pay, payable, please pay, you pay, owed',
     subtotal:
-      'subtotal, sub ttl, subtot, subtl, sub totl, sbtl, stl, net total, net amount, net sales, item total, items total, merchandise, mdse',
-    tax: 'tax, taxes, tx, txtl, sales tax, state tax, city tax, local tax, service tax, vat, gst, hst, pst, qst, sst, cgst, sgst',
+      'subtotal, sub w tax, sub ttl, subtot, subtl, sub totl, sbtl, stl, net total, net amount, net sales, item total, items total, merchandise, mdse',
+    tax: 'tax, taxes, tax I, tx, txtl, sales tax, state tax, city tax, local tax, service tax, vat, gst, hst, pst, qst, sst, cgst, sgst',
     included: 'incl, inc, included, includes, including, inclusive, with, after',
     excluded: 'excl, excluding, exclusive, before, pre tax, net, nett, taxable',
-    fee: 'service, service charge, serv charge, svc, svc chg, srv chg, serv, svr chg, surcharge, fee, delivery, shipping, handling',
+    fee: 'service, service charge, serv charge, svc, svc chg, srv chg, serv, svr chg, charge, surcharge, fee, delivery, shipping, handling',
     tip: 'tip, tips, gratuity, grat, auto grat',
     suggestion: 'suggested, suggestion, guide, recommended',
     rounding: 'rounding, round, rounded, round off, rnd, rounding adj, rounding adjustment',
     discount:
       'discount, disc, dsc, coupon, cpn, promo, promotion, off, comp, markdown, rebate, less, offer',
     wholeBill: 'order, bill, check, basket, entire',
-    saved: 'saved, save, saving, savings',
+    saved: 'saved, save, you save, saving, savings',
     void: 'void, voided, cancel, cancelled, canceled, correction, refund, return, returned',
     deposit: 'deposit, dep, crv, bottle deposit, redemption value',
     bottleReturn: 'bottle return, bottle refund, deposit return, deposit refund, empties',
@@ -50,7 +50,7 @@ export const KEYWORDS: Record<string, Partial<Record<Cue, string>>> = {
     change: 'change, change due, cash back',
     count: 'items, item count, qty, quantity, sold',
     aside:
-      'regular price, reg price, reg, original price, orig, was, list price, unit price, retail, comparable value, msrp, points, remaining, exchange rate, card balance, tare',
+      'regular price, reg price, reg, original price, orig, was, list price, unit price, item price, retail, comparable value, msrp, points, remaining, exchange rate, card balance, tare',
   },
   german: {
     total:

@@ -1,0 +1,72 @@
+import type { Corners } from '../model/types';
+import { across, down, isPlaced, type Box } from './layout/upright';
+import type { Entry } from './meaning/entries';
+import type { Analysis } from './parse-receipt';
+import type { RecognizedLine, Region } from './types';
+
+const MOST_BOXES = 48;
+const MOST_CELLS = 12;
+/** Rows around the bill that may belong to it, had they been read right. */
+const MARGIN = 3;
+
+const levelAt = (x: number, { left, right, y, slope }: Box) => y + slope * (x - (left + right) / 2);
+const priceBox = (entry: Entry | undefined) =>
+  entry?.price && entry.inColumn && entry.row.length > 1 ? entry.row.at(-1) : undefined;
+
+/** Where a row's price would be, had it been found: a near row's price box, moved to this row. */
+function emptyCell(entries: readonly Entry[], at: number): Region[] {
+  const { row, inColumn } = entries[at]!;
+  const model = [-1, 1, -2, 2, -3, 3].map((step) => entries[at + step]).find(priceBox);
+  const box = priceBox(model);
+  if (inColumn || !box || !isPlaced(box.line) || row.at(-1)!.right > box.left) return [];
+  const { page = 1, corners } = box.line;
+  const x = row[0]!.right;
+  const rowsDown = (levelAt(x, row[0]!) - levelAt(x, model!.row[0]!)) / box.height;
+  const [u, v] = [across(corners), down(corners)];
+  const moved = corners.map((point, corner) => {
+    const wider = corner % 3 === 0 ? -0.25 : 0.05;
+    return { x: point.x + wider * u.x + rowsDown * v.x, y: point.y + wider * u.y + rowsDown * v.y };
+  });
+  return [{ page, corners: moved as unknown as Corners }];
+}
+
+/** The regions worth reading again, and how to work their text in. Null where there are none. */
+export function secondLookAt(lines: readonly RecognizedLine[], { entries, steps }: Analysis) {
+  const counted = steps.filter(({ role }) => role.act !== 'note').map(({ at }) => at);
+  const [first, last] = [counted[0] ?? 0, counted.at(-1) ?? entries.length];
+  const rows = [...entries.keys()].filter((at) => at >= first - MARGIN && at <= last + MARGIN);
+  const boxes = rows
+    .flatMap((at) =>
+      entries[at]!.row.filter((box, column, row) =>
+        column === row.length - 1
+          ? entries[at]!.inColumn || entries[at]!.price
+          : /\d[.,]\d/.test(box.line.text) || (at > last - 5 && box.line.confidence < 0.95),
+      ),
+    )
+    .map(({ line }) => line)
+    .filter(isPlaced)
+    .sort((a, b) => a.confidence - b.confidence)
+    .slice(0, MOST_BOXES);
+  const cells = rows.flatMap((at) => emptyCell(entries, at)).slice(0, MOST_CELLS);
+  const regions = [...boxes.map(({ page = 1, corners }) => ({ page, corners })), ...cells];
+
+  function merge(again: readonly RecognizedLine[]) {
+    const seconds = new Map<RecognizedLine, RecognizedLine | undefined>(
+      boxes.map((box, at) => [box, again[at]]),
+    );
+    const others = new Map<RecognizedLine, string>();
+    const reread = lines.map((line) => {
+      const { text = '', confidence = 0 } = seconds.get(line) ?? {};
+      if (!text || text === line.text) return line;
+      const kept = confidence > line.confidence - 0.05 ? { ...line, text, confidence } : line;
+      others.set(kept, kept === line ? text : line.text);
+      return kept;
+    });
+    const found = again
+      .slice(boxes.length)
+      .map((line, at) => ({ ...line, ...cells[at] }))
+      .filter(({ text, confidence }) => confidence > 0.6 && /\d\d/.test(text));
+    return { lines: [...reread, ...found], others };
+  }
+  return regions.length > 0 ? { regions, merge } : null;
+}
