@@ -1,13 +1,4 @@
-import {
-  addPerson,
-  finalize,
-  inSequence,
-  joinReceipts,
-  paintLine,
-  reopen,
-  settle,
-  type Ledger,
-} from '@tallyslip/core';
+import { finalize, joinReceipts, paintLine, reopen, settle, type Ledger } from '@tallyslip/core';
 import { backUp } from '@/features/backup/back-up';
 import { restore } from '@/features/backup/restore';
 import { sharePack } from '@/features/export/share-pack';
@@ -54,12 +45,7 @@ function picked({ services: { files } }: Phone, bytes: Uint8Array = sourceBytes(
 
 export const WRITING_ACTIONS: Record<string, WritingAction> = {
   'creating a settlement': {
-    run: (phone) =>
-      actions.createSettlement(
-        phone,
-        { title: 'Porto', currencyCode: 'EUR' },
-        inSequence(addPerson('Ana'), addPerson('Ben')),
-      ),
+    run: (phone) => actions.createSettlement(phone, { title: 'Porto', currencyCode: 'EUR' }),
   },
   'adding a source': {
     run: (phone) => addSource(phone, { settlementId, sourceKind: 'camera' }, picked(phone)),
