@@ -3,7 +3,8 @@ import { billOf } from './details/bill';
 import { foreignCurrencyOf } from './details/currency';
 import { dateOf } from './details/date';
 import { merchantOf } from './details/merchant';
-import { rowsOf, type Row } from './layout/rows';
+import type { Row } from './layout/box';
+import { rowsOf } from './layout/rows';
 import { doubtfulRows } from './meaning/doubts';
 import { entriesOf, textOf, type Entry, type OtherReadings } from './meaning/entries';
 import { solve, type Solution } from './meaning/search';
@@ -19,7 +20,7 @@ export interface Analysis extends Solution {
 export const CONVINCING = 2;
 
 /** Slopes to try where the rows' own leave each price beside the wrong name. */
-const LEANS = [0.025, -0.025, 0.05, -0.05, 0.085, -0.085];
+const LEANS = [0.04, -0.04, 0.08, -0.08];
 const LEAN_COST = 15;
 
 function analyseRows(rows: readonly Row[], home: Currency, others: OtherReadings): Analysis {

@@ -1,5 +1,7 @@
 import type { Corners } from '../model/types';
-import { across, down, isPlaced, type Box } from './layout/upright';
+import { clash, levelAt } from './layout/box';
+import { across, down, isPlaced } from './layout/upright';
+import { addsUp } from './meaning/doubts';
 import type { Entry } from './meaning/entries';
 import type { Analysis } from './parse-receipt';
 import type { RecognizedLine, Region } from './types';
@@ -9,16 +11,17 @@ const MOST_CELLS = 12;
 /** Rows around the bill that may belong to it, had they been read right. */
 const MARGIN = 3;
 
-const levelAt = (x: number, { left, right, y, slope }: Box) => y + slope * (x - (left + right) / 2);
 const priceBox = (entry: Entry | undefined) =>
-  entry?.price && entry.inColumn && entry.row.length > 1 ? entry.row.at(-1) : undefined;
+  entry?.price && entry.inColumn
+    ? entry.row.filter(({ line }, column) => column > 0 && /\d\d/.test(line.text)).pop()
+    : undefined;
 
 /** Where a row's price would be, had it been found: a near row's price box, moved to this row. */
 function emptyCell(entries: readonly Entry[], at: number): Region[] {
-  const { row, inColumn } = entries[at]!;
+  const { row } = entries[at]!;
   const model = [-1, 1, -2, 2, -3, 3].map((step) => entries[at + step]).find(priceBox);
   const box = priceBox(model);
-  if (inColumn || !box || !isPlaced(box.line) || row.at(-1)!.right > box.left) return [];
+  if (!box || !isPlaced(box.line) || clash(row, [box])) return [];
   const { page = 1, corners } = box.line;
   const x = row[0]!.right;
   const rowsDown = (levelAt(x, row[0]!) - levelAt(x, model!.row[0]!)) / box.height;
@@ -47,7 +50,9 @@ export function secondLookAt(lines: readonly RecognizedLine[], { entries, steps 
     .filter(isPlaced)
     .sort((a, b) => a.confidence - b.confidence)
     .slice(0, MOST_BOXES);
-  const cells = rows.flatMap((at) => emptyCell(entries, at)).slice(0, MOST_CELLS);
+  const cells = (addsUp(steps) ? [] : rows)
+    .flatMap((at) => emptyCell(entries, at))
+    .slice(0, MOST_CELLS);
   const regions = [...boxes.map(({ page = 1, corners }) => ({ page, corners })), ...cells];
 
   function merge(again: readonly RecognizedLine[]) {

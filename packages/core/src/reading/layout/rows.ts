@@ -1,21 +1,25 @@
 import { sumOf } from '../../money/sum';
 import type { RecognizedLine } from '../types';
+import {
+  centreOf,
+  clash,
+  drop,
+  fromTheLeft,
+  levelAt,
+  NEIGHBOURS,
+  widthOf,
+  type Box,
+  type Row,
+} from './box';
 import { median } from './median';
-import { isPlaced, upright, type Box } from './upright';
+import { pairUp, type Run } from './pairing';
+import { isPlaced, upright } from './upright';
 
-/** The boxes of one printed row, from the left. */
-export type Row = readonly Box[];
-
-/** A box is compared with this many on either side, which keeps the time linear. */
-const NEIGHBOURS = 14;
 /** In heights of text: boxes further off one baseline are in different rows. */
 const SAME_ROW = 0.6;
 
-const centreOf = ({ left, right }: Box) => (left + right) / 2;
-const widthOf = ({ left, right }: Box) => right - left;
-
 /** Perspective and curl bend the rows. Long boxes show how; a short one's own slope is noise. */
-function smoothSlopes(boxes: readonly Box[]): Box[] {
+function smoothSlopes(boxes: readonly Box[], lean: number): Box[] {
   const sorted = [...boxes].sort((a, b) => a.y - b.y);
   const trust = sorted.map((box) =>
     Math.abs(box.slope) < 0.5 ? Math.min(widthOf(box), 12) ** 3 : 0,
@@ -30,47 +34,71 @@ function smoothSlopes(boxes: readonly Box[]): Box[] {
       sum += weight * other.slope;
       weights += weight;
     }
-    return { ...box, slope: sum / weights };
+    return { ...box, slope: sum / weights + lean };
   });
 }
 
-function overlap(a: Box, b: Box): boolean {
-  const shared = Math.min(a.right, b.right) - Math.max(a.left, b.left);
-  return shared > Math.min(1.5, widthOf(a) / 2, widthOf(b) / 2);
-}
-
 /** The pairs that could share a row, likeliest first. */
-function likelyPairs(boxes: readonly Box[], lean: number) {
+function likelyPairs(boxes: readonly Box[]) {
   const pairs: { a: Box; b: Box; doubt: number }[] = [];
   boxes.forEach((a, at) => {
-    for (const b of boxes.slice(at + 1, at + 1 + NEIGHBOURS)) {
-      const run = centreOf(b) - centreOf(a);
-      const rise = b.y - a.y - ((a.slope + b.slope) / 2 + lean) * run;
-      const offset = Math.abs(rise) / ((a.height + b.height) / 2);
-      if (offset > SAME_ROW || overlap(a, b)) continue;
-      const gap = Math.abs(run) - (widthOf(a) + widthOf(b)) / 2;
-      pairs.push({ a, b, doubt: offset + gap / 200 });
+    for (const b of boxes.slice(at + 1, at + 1 + NEIGHBOURS / 2)) {
+      const offset = Math.abs(drop(a, b));
+      const gap = Math.max(a.left - b.right, b.left - a.right);
+      if (offset < SAME_ROW) pairs.push({ a, b, doubt: offset + gap / 100 });
     }
   });
   return pairs.sort((p, q) => p.doubt - q.doubt);
 }
 
-function joinIntoRows(boxes: readonly Box[], lean: number): Row[] {
-  const spine = median(boxes.map(centreOf));
-  const levelOf = (box: Box) => box.y - (box.slope + lean) * (centreOf(box) - spine);
-  const sorted = [...boxes].sort((a, b) => levelOf(a) - levelOf(b));
-  const rowOf = new Map(sorted.map((box) => [box, [box]]));
-  for (const { a, b } of likelyPairs(sorted, lean)) {
-    const [first, second] = [rowOf.get(a)!, rowOf.get(b)!];
-    if (first === second || first.length + second.length > NEIGHBOURS) continue;
-    if (first.some((one) => second.some((other) => overlap(one, other)))) continue;
+const fromTheTop = (runs: Run[]) => runs.sort((a, b) => a.level - b.level);
+
+function runsOf(boxes: readonly Box[], spine: number): Run[] {
+  const levelOf = (box: Box) => levelAt(spine, box);
+  const runOf = new Map(boxes.map((box) => [box, [box]]));
+  for (const { a, b } of likelyPairs([...boxes].sort((p, q) => levelOf(p) - levelOf(q)))) {
+    const [first, second] = [runOf.get(a)!, runOf.get(b)!];
+    if (first === second || first.length + second.length > NEIGHBOURS || clash(first, second))
+      continue;
     first.push(...second);
-    for (const box of second) rowOf.set(box, first);
+    for (const box of second) runOf.set(box, first);
   }
-  return [...new Set(rowOf.values())]
-    .map((row) => ({ row, level: sumOf(row, levelOf) / row.length }))
-    .sort((a, b) => a.level - b.level)
-    .map(({ row }) => row.sort((a, b) => a.left - b.left));
+  return fromTheTop(
+    [...new Set(runOf.values())].map((run) => ({
+      boxes: fromTheLeft(run),
+      level: sumOf(run, levelOf) / run.length,
+    })),
+  );
+}
+
+/** Numbers, with at most a currency or a tax letter. */
+const FIGURES = /^[^\d]{0,2}$|^[^\d]{0,4}\d[\d\s.,:$xXoO@*-]*[^\d]{0,3}$/;
+/** Figures nearer the margin than this are quantities and article numbers. */
+const INDENT = 5;
+
+function joinIntoRows(boxes: readonly Box[]): Row[] {
+  const spine = median(boxes.map(centreOf));
+  const inColumn = boxes.map(({ line, left }, at) => {
+    const near = boxes.slice(Math.max(0, at - NEIGHBOURS), at + NEIGHBOURS);
+    return (
+      line.text.length < 30 &&
+      FIGURES.test(line.text) &&
+      near.some((box) => box.left < left - INDENT)
+    );
+  });
+  const names = runsOf(
+    boxes.filter((_, at) => !inColumn[at]),
+    spine,
+  );
+  const column = runsOf(
+    boxes.filter((_, at) => inColumn[at]),
+    spine,
+  );
+  const pairs = pairUp(names, column);
+  const paired = new Set(pairs.values());
+  return fromTheTop([...names, ...column.filter((run) => !paired.has(run))]).map((run) =>
+    fromTheLeft([...run.boxes, ...(pairs.get(run)?.boxes ?? [])]),
+  );
 }
 
 const rowByItself = (line: RecognizedLine): Row => [
@@ -88,6 +116,6 @@ export function rowsOf(lines: readonly RecognizedLine[], lean = 0): Row[] {
     .sort(([a], [b]) => a - b)
     .flatMap(([, page]) => {
       const boxes = page.every(isPlaced) && upright(page);
-      return boxes ? joinIntoRows(smoothSlopes(boxes), lean) : page.map(rowByItself);
+      return boxes ? joinIntoRows(smoothSlopes(boxes, lean)) : page.map(rowByItself);
     });
 }

@@ -1,20 +1,10 @@
 import type { Corners, Point } from '../../model/types';
 import { sumOf } from '../../money/sum';
 import type { RecognizedLine } from '../types';
+import type { Box } from './box';
 import { median } from './median';
 
 type PlacedLine = RecognizedLine & { corners: Corners };
-
-/** A box on the page turned upright. A line of text is 1 high, and a character half as wide. */
-export interface Box {
-  line: RecognizedLine;
-  left: number;
-  right: number;
-  /** Of its middle. */
-  y: number;
-  height: number;
-  slope: number;
-}
 
 const CHARACTER_WIDTH = 0.5;
 

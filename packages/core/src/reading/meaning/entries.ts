@@ -1,4 +1,4 @@
-import type { Row } from '../layout/rows';
+import type { Row } from '../layout/box';
 import type { RecognizedLine } from '../types';
 import { wordingOf, type Wording } from '../words/cues';
 import {

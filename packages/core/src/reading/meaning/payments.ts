@@ -33,11 +33,11 @@ export function costOfEnding(entries: readonly Entry[], at: number, total: Minor
   const size = Math.abs(total);
   const foot = pricedFrom(entries, at + 1);
   const sizes = foot.map(sizeOf);
-  const isCash = (_: Entry, row: number) =>
-    foot.some(
-      (change, later) =>
-        later > row && sizes[later] === sizes[row]! - size && !says(change, 'tax', 'tip', 'fee'),
-    );
+  const isChange = (row: Entry, tendered: Entry) =>
+    sizeOf(row) === sizeOf(tendered) - size &&
+    (says(row, 'change') || (row.certainty < 0.4 && !says(tendered, 'total', 'subtotal', 'due')));
+  const isCash = (tendered: Entry, row: number) =>
+    foot.slice(row + 1, row + 4).some((next) => isChange(next, tendered));
   const cash = foot.filter(isCash).map(sizeOf);
   const explained = [0, size, ...cash, ...cash.map((tendered) => tendered - size)];
   const confirmed = sizes.includes(size) || cash.length > 0;
@@ -49,18 +49,17 @@ export function costOfEnding(entries: readonly Entry[], at: number, total: Minor
   );
 
   const isLarger = (row: Entry) => sizeOf(row) > size && says(row, 'total', 'subtotal', 'due');
-  // A charge, then a total that has it added.
-  const goesOn = rest
+  const moves = (change: Entry, next: Entry) =>
+    says(change, 'rounding', 'discount', 'saved')
+      ? Math.abs(sizeOf(next) - size) === sizeOf(change)
+      : sizeOf(next) - size === sizeOf(change) && !says(change, 'aside', 'change');
+  // A charge or a discount, then a new total that takes it in.
+  const differing = takeWhile(foot, (row) => !says(row, 'change')).filter(
+    (row) => ![0, size].includes(sizeOf(row)),
+  );
+  const goesOn = differing
     .slice(0, 2)
-    .some((charge, row) =>
-      rest
-        .slice(row + 1, row + 3)
-        .some(
-          (next) =>
-            Math.abs(sizeOf(next) - size) === sizeOf(charge) &&
-            (sizeOf(next) > size || says(charge, 'rounding', 'discount')),
-        ),
-    );
+    .some((change, row) => differing.slice(row + 1, row + 3).some((next) => moves(change, next)));
   const strays = rest.filter(({ inColumn, certainty }) => inColumn && certainty < 0.4).length;
   if (says(entries[at]!, 'total', 'due', 'tender')) {
     return (
@@ -75,6 +74,17 @@ export function costOfEnding(entries: readonly Entry[], at: number, total: Minor
   );
 }
 
-/** The first row that says it is the total: an invoice may print it above what it sums. */
-export const announcedTotal = (entries: readonly Entry[]): number =>
-  entries.findIndex((entry) => entry.price?.minor && says(entry, 'total', 'due'));
+export interface PrintedTotals {
+  /** The first amount called a total, and its row: an invoice may print it above what it sums. */
+  first: Minor | undefined;
+  firstAt: number;
+  /** No item is far above the largest sum or payment. */
+  largest: Minor;
+}
+
+export function printedTotals(entries: readonly Entry[]): PrintedTotals {
+  const firstAt = entries.findIndex((entry) => entry.price?.minor && says(entry, 'total', 'due'));
+  const sums = entries.filter((entry) => says(entry, 'total', 'due', 'subtotal', 'tender'));
+  const largest = sums.reduce((most, entry) => Math.max(most, sizeOf(entry)), 0) || Infinity;
+  return { first: entries[firstAt]?.price?.minor, firstAt, largest };
+}

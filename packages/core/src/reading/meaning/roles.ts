@@ -1,7 +1,7 @@
 import type { Minor } from '../../model/types';
 import { multiplierIn, RATE } from '../words/quantity';
 import type { Entry } from './entries';
-import { amountPaidFrom } from './payments';
+import { amountPaidFrom, type PrintedTotals } from './payments';
 import type { Topic } from './topics';
 
 /** What a row does to the sum. A subtotal and a total check it, and a note leaves it alone. */
@@ -15,6 +15,8 @@ export interface Role {
   cost: number;
   /** A receipt treats like rows alike, so roles that share a habit pay their cost once. */
   habit?: string;
+  /** Its cost before the first item, where that is less. */
+  costInHead?: number;
 }
 
 type Costs = Partial<Record<Act, number>>;
@@ -48,11 +50,9 @@ const NEVER = 9;
 
 function costOf(act: Act, { topic, certainty }: Entry): number {
   const [ifKeyword, ifName] = [COSTS[topic][act] ?? NEVER, PLAIN[act]];
-  // Either way the likeliest role is free, so that a long receipt gathers no cost.
-  return Math.max(
-    0,
-    certainty * ifKeyword + (1 - certainty) * ifName - 6 * certainty * (1 - certainty),
-  );
+  // A row that could be either is cheap as both, so that a long receipt gathers no cost.
+  const leeway = act === 'total' || act === 'subtotal' ? 0 : 5 * certainty * (1 - certainty);
+  return Math.max(0, certainty * ifKeyword + (1 - certainty) * ifName - leeway);
 }
 
 /** The row's price times a quantity is a neighbour's price. */
@@ -62,8 +62,9 @@ function isUnitPrice(entry: Entry, near: Entry | undefined): boolean {
 }
 
 /** Why a row that looks like an item may be only a note. */
-function noteRole(entries: readonly Entry[], at: number, cost: number): Role {
+function noteRole(entries: readonly Entry[], at: number, printed: PrintedTotals): Role {
   const entry = entries[at]!;
+  const cost = costOf('note', entry);
   const { text, price, figures, topic, wording, inColumn } = entry;
   const neighbours = [entries[at - 1], entries[at + 1]];
   const isRate = figures.length === 1 && RATE.test(text);
@@ -79,12 +80,20 @@ function noteRole(entries: readonly Entry[], at: number, cost: number): Role {
       isRate || !inColumn ? 0 : 3,
       'unit price',
     ],
-    [neighbours.some((near) => near?.price?.minor === price!.minor), 4, 'printed twice'],
+    [entries[at - 1]?.price?.minor === price!.minor, 3, `printed twice ${wording.phrase}`],
+    [topic === 'plain' && price!.minor > 2 * printed.largest, 1],
   ];
   const [, least, habit] = excuses
     .filter(([applies]) => applies)
     .reduce((a, b) => (b[1] <= a[1] ? b : a));
-  return { act: 'note', amount: 0, cost: least, ...(habit && { habit: `note ${habit}` }) };
+  const echoesTotal = at >= printed.firstAt && price!.minor === printed.first;
+  return {
+    act: 'note',
+    amount: 0,
+    cost: least,
+    costInHead: echoesTotal ? 0 : least,
+    ...(habit && { habit: `note ${habit}` }),
+  };
 }
 
 function rolesAt(printed: Minor, entry: Entry): Role[] {
@@ -107,11 +116,11 @@ function rolesAt(printed: Minor, entry: Entry): Role[] {
 }
 
 /** Every role that a row could plausibly have. None where it has no amount. */
-export function rolesOf(entries: readonly Entry[], at: number): Role[] {
+export function rolesOf(entries: readonly Entry[], at: number, printed: PrintedTotals): Role[] {
   const entry = entries[at]!;
   const { price, figures, misreadings, inColumn } = entry;
   const note: Role = price?.minor
-    ? noteRole(entries, at, costOf('note', entry))
+    ? noteRole(entries, at, printed)
     : { act: 'note', amount: 0, cost: 0 };
   // Where nothing speaks for counting a row, it stays a note.
   const reluctance = note.cost === 0 && !(price && price.minor < 0) ? 0.3 : 0;

@@ -1,6 +1,6 @@
 import type { Minor } from '../../model/types';
 import type { Entry } from './entries';
-import { announcedTotal, costOfEnding } from './payments';
+import { costOfEnding, printedTotals } from './payments';
 import { rolesOf, type Role } from './roles';
 
 /** A row's chosen role. `unmet` marks a subtotal or total that the rows above it do not make. */
@@ -56,7 +56,7 @@ function placeOf({ act }: Role, { topic }: Entry, part: Part): [cost: number, ne
         ? [topic === 'subtotal' ? 1 : 0, part]
         : [part === 'head' ? Infinity : 0, 'subtotalled'];
     case 'total':
-      return [part === 'head' ? 3 : 0, part];
+      return [part === 'head' ? 6 : 0, part];
     default:
       return [0, part];
   }
@@ -74,13 +74,14 @@ function extend(path: Path, entry: Entry, step: Step): Path {
   const { act, amount, habit } = role;
   const [placeCost, part] = placeOf(role, entry, path.part);
   const isCheck = act === 'subtotal' || act === 'total';
+  const cost = (path.part === 'head' ? role.costInHead : undefined) ?? role.cost;
   const usual = habit !== undefined && path.habits.includes(habit);
   const sum = unmet ? amount : path.sum + (isCheck ? 0 : amount);
   return {
     cost:
       path.cost +
       placeCost +
-      (usual ? Math.min(HABIT_COST, role.cost) : role.cost) +
+      Math.min(cost, usual ? HABIT_COST : cost) +
       (isCheck && unmet ? UNMET[act] : 0),
     part,
     sum,
@@ -102,13 +103,12 @@ function stepsOf(last: Path): Step[] {
 export function solve(entries: readonly Entry[]): Solution {
   let paths: Path[] = [{ cost: 0, part: 'head', sum: 0, checked: 0, charges: 0, habits: [] }];
   let best: Path = { ...paths[0]!, cost: Infinity };
-  const totalAt = announcedTotal(entries);
-  const total = entries[totalAt]?.price?.minor;
+  const printed = printedTotals(entries);
 
   for (const [at, entry] of entries.entries()) {
     const [leader] = paths;
     if (!leader) break;
-    const roles = rolesOf(entries, at);
+    const roles = rolesOf(entries, at, printed);
     if (roles.length === 0) continue;
     const next = new Map<number, Path>();
     for (const role of roles) {
@@ -117,14 +117,6 @@ export function solve(entries: readonly Entry[]): Solution {
         // Only what was plainly printed may stand as a total that nothing confirms.
         if (unmet && (path !== leader || role.amount !== entry.price?.minor)) continue;
         const extended = extend(path, entry, { at, role, unmet });
-        if (
-          extended.part === 'head' &&
-          role.act === 'note' &&
-          at >= totalAt &&
-          entry.price?.minor === total
-        ) {
-          extended.cost = path.cost;
-        }
         if (extended.cost >= best.cost) continue;
         if (role.act === 'total') {
           if (unmet && entry.certainty < 0.2) continue;
@@ -141,8 +133,8 @@ export function solve(entries: readonly Entry[]): Solution {
   for (const open of paths) {
     const role: Role = { act: 'total', amount: open.sum, cost: TOTAL_ABOVE };
     const ended =
-      open.sum === total
-        ? extend(open, entries[totalAt]!, { at: totalAt, role, unmet: false })
+      open.sum === printed.first
+        ? extend(open, entries[printed.firstAt]!, { at: printed.firstAt, role, unmet: false })
         : { ...open, cost: open.cost + NO_TOTAL };
     if (ended.cost < best.cost) best = ended;
   }

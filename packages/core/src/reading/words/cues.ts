@@ -63,7 +63,7 @@ export function wordingOf(text: string): Wording {
   words.reduce((start, word, index) => (wordAt.set(start, index), start + word.length), 0);
 
   const found: string[] = [];
-  let covered = 0;
+  let [covered, ragged] = [0, 0];
   for (let at = 0; at < letters.length;) {
     const index = wordAt.get(at);
     const exact = BY_FIRST_LETTER.get(letters[at]!)?.find(
@@ -80,7 +80,10 @@ export function wordingOf(text: string): Wording {
     if (keyword) found.push(keyword);
     covered += misread ? misread.length - 1.5 : (exact?.length ?? 0);
     at += (misread ?? exact)?.length ?? 1;
+    if (keyword && (index === undefined || !wordAt.has(at))) ragged++;
   }
+  // Keywords run together are fine. One inside another word is weak: "Summer" holds "Summe".
+  if (covered < letters.length) covered -= 2 * ragged;
   return {
     cues: new Set(found.map((keyword) => CUE_OF.get(keyword)!)),
     phrase: found.join(''),

@@ -19,7 +19,15 @@ const NUMBER = /[.,]?\d+(?:[.,']\d+)*/g;
 const MEASURE = /^ ?(%|(kg|lbs?|[1i]b|oz|ml|cl|ltr?|gal|[ap]m)\b)|^[/:-]\d/i;
 const MINUS_BEFORE = /(^|[^-\d])- ?([$€£¥]|R[Mp]\.?)? ?$/;
 const MINUS_AFTER = /^ ?€?-(?![-\d]| ?[a-z]{3})|^ ?CR\b/i;
-const LOOKS_LIKE: Record<string, string> = { O: '0', o: '0', D: '0', Q: '0', l: '1', I: '1' };
+const LOOKS_LIKE: Record<string, string> = {
+  O: '0',
+  o: '0',
+  C: '0',
+  D: '0',
+  Q: '0',
+  l: '1',
+  I: '1',
+};
 
 /** Closes the gaps that recognizers leave inside numbers, and turns "1O.5O" into digits. */
 export const mendNumbers = (text: string): string =>
@@ -27,7 +35,7 @@ export const mendNumbers = (text: string): string =>
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/(\d) ?[·。、] ?(?=\d)/g, '$1.')
     .replace(/(\d) ?([.,])[.,]? {0,2}(?=\d{2,3}(?![.,]?\d))/g, '$1$2')
-    .replace(/\b[\dOolI]{1,4}[.,][\dOoDQlI]{2,3}\b/g, (number) =>
+    .replace(/\b[\dOolI]{1,4}[.,][\dOoCDQlI]{2,3}\b/g, (number) =>
       /\d/.test(number) && !/[.,]\d\d\D$|l$/.test(number)
         ? number.replace(/[a-z]/gi, (letter) => LOOKS_LIKE[letter]!)
         : number,

@@ -32,7 +32,7 @@ export const KEYWORDS: Record<string, Partial<Record<Cue, string>>> = {
       'subtotal, sub w tax, sub ttl, subtot, subtl, sub totl, sbtl, stl, net total, net amount, net sales, item total, items total, merchandise, mdse',
     tax: 'tax, taxes, tax I, tx, txtl, sales tax, state tax, city tax, local tax, service tax, vat, gst, hst, pst, qst, sst, cgst, sgst',
     included: 'incl, inc, included, includes, including, inclusive, with, after',
-    excluded: 'excl, excluding, exclusive, before, pre tax, net, nett, taxable',
+    excluded: 'excl, excluded, excluding, exclusive, before, pre tax, net, nett, taxable',
     fee: 'service, service charge, serv charge, svc, svc chg, srv chg, serv, svr chg, charge, surcharge, fee, delivery, shipping, handling',
     tip: 'tip, tips, gratuity, grat, auto grat',
     suggestion: 'suggested, suggestion, guide, recommended',
