@@ -79,9 +79,9 @@ export function IconButton({ label, onPress, icon, color = 'text', disabled }: I
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      style={styles.centered}
+      style={[styles.centered, disabled && styles.faded]}
     >
-      <Icon name={icon} color={disabled ? 'hairline' : color} />
+      <Icon name={icon} color={color} />
     </Tappable>
   );
 }
@@ -94,6 +94,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: radius.lg,
   },
+  faded: { opacity: 0.3 },
   fill: { flexGrow: 1, flexShrink: 1 },
   centered: { alignItems: 'center', justifyContent: 'center' },
   text: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },

@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     maxWidth: 240,
-    paddingHorizontal: space.md,
+    paddingHorizontal: 10,
     borderRadius: radius.md,
     borderWidth: 1,
   },

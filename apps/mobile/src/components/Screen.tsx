@@ -10,6 +10,8 @@ import { Text } from './Text';
 interface Props {
   title: string;
   subtitle?: string | undefined;
+  /** Stands in the title's place, for a screen whose title can be edited. */
+  titleField?: ReactNode;
   /** The first screen has a large title and no way back. */
   isHome?: boolean;
   /** Icon buttons at the end of the top bar. */
@@ -19,7 +21,7 @@ interface Props {
   children?: ReactNode;
 }
 
-export function Screen({ title, subtitle, isHome, actions, footer, children }: Props) {
+export function Screen({ title, subtitle, titleField, isHome, actions, footer, children }: Props) {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const navigation = useNavigation();
@@ -38,11 +40,18 @@ export function Screen({ title, subtitle, isHome, actions, footer, children }: P
       <View style={[styles.column, styles.topBar, isHome && styles.homeBar]}>
         {!isHome && <IconButton icon="arrow-left" label="Back" onPress={goBack} />}
         <Column fill>
-          <Text variant={isHome ? 'title' : 'heading'} heading={1} numberOfLines={1}>
-            {title}
-          </Text>
+          {titleField ?? (
+            <Text variant={isHome ? 'title' : 'heading'} heading={1} numberOfLines={1}>
+              {title}
+            </Text>
+          )}
           {!!subtitle && (
-            <Text variant="caption" color="muted" numberOfLines={1}>
+            <Text
+              variant="caption"
+              color="muted"
+              numberOfLines={1}
+              {...(!!titleField && { heading: 1 })}
+            >
               {subtitle}
             </Text>
           )}

@@ -6,7 +6,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useNavigation } from 'expo-router';
 import { createContext, use, useMemo, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '@/state/hooks';
 import { CONTENT_WIDTH, radius, space, themedStyles } from '@/theme';
@@ -15,6 +15,7 @@ import { Column, Row } from './layout';
 import { useClose, useDiscardQuestion } from './leaving';
 import { Text } from './Text';
 import { InputContext } from './TextField';
+import { useSize } from './use-size';
 
 interface Props {
   title: string;
@@ -26,8 +27,13 @@ interface Props {
   children?: ReactNode;
 }
 
+interface Parts {
+  dismiss(): void;
+  measureFooter(event: LayoutChangeEvent): void;
+}
+
 // The library takes its header and footer as components, which would remount if made per render.
-const PartsContext = createContext<Props & { dismiss(): void }>({ title: '', dismiss() {} });
+const PartsContext = createContext<Props & Parts>({ title: '', dismiss() {}, measureFooter() {} });
 
 function Header() {
   const styles = useStyles();
@@ -47,11 +53,12 @@ function Header() {
 }
 
 function Footer(props: BottomSheetFooterProps) {
+  const { footer, measureFooter } = use(PartsContext);
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, space.md);
   return (
     <BottomSheetFooter {...props}>
-      <Row wrap style={[useStyles().footer, { paddingBottom }]}>
-        {use(PartsContext).footer}
+      <Row wrap onLayout={measureFooter} style={[useStyles().footer, { paddingBottom }]}>
+        {footer}
       </Row>
     </BottomSheetFooter>
   );
@@ -68,6 +75,7 @@ export function Sheet(props: Props) {
   const { top, bottom } = useSafeAreaInsets();
   const navigation = useNavigation();
   const close = useClose();
+  const { size: footerSize, onLayout: measureFooter } = useSize();
   const { SheetInput } = useServices();
   const input = useMemo(() => ({ Input: SheetInput }), [SheetInput]);
   const dismiss = () => navigation.isFocused() && navigation.goBack();
@@ -88,7 +96,7 @@ export function Sheet(props: Props) {
         style={StyleSheet.absoluteFill}
       />
       <View style={styles.column}>
-        <PartsContext value={{ ...props, dismiss }}>
+        <PartsContext value={{ ...props, dismiss, measureFooter }}>
           <BottomSheet
             accessible={false}
             accessibilityRole={null}
@@ -99,15 +107,17 @@ export function Sheet(props: Props) {
             {...(!!footer && { footerComponent: Footer })}
             enablePanDownToClose={!hasUnsavedInput}
             enableContentPanningGesture={false}
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
             keyboardBlurBehavior="restore"
             topInset={top + space.lg}
             onClose={close}
           >
-            <BottomSheetScrollView
-              enableFooterMarginAdjustment={!!footer}
-              keyboardShouldPersistTaps="handled"
-            >
-              <Column gap="lg" style={[styles.content, !footer && { marginBottom: bottom }]}>
+            <BottomSheetScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+              <Column
+                gap="lg"
+                style={[styles.content, { marginBottom: footerSize?.height ?? bottom }]}
+              >
                 <InputContext value={input}>{children}</InputContext>
               </Column>
             </BottomSheetScrollView>

@@ -52,7 +52,7 @@ export function ReceiptsTab({ ledger }: { ledger: Ledger }) {
         <EmptyState
           icon="camera"
           title="No receipts yet"
-          message="Add one from the camera, your photos or a PDF, and the phone reads its lines. Or type it in."
+          message="Take a photo or pick a file, and your phone reads the lines for you."
         />
       </ScreenScroll>
     );

@@ -15,7 +15,7 @@ export function ReadingProgress({ progress, cancel }: { progress: number; cancel
         <EmptyState
           icon="file-text"
           title="Reading text…"
-          message="This happens on your phone. Nothing is uploaded."
+          message="On your phone. Nothing is uploaded."
         >
           <View style={{ width: 240, marginTop: space.lg }}>
             <ProgressBar label="Reading text" fraction={progress} />

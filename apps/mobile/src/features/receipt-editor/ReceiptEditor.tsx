@@ -10,6 +10,7 @@ import { undoReceiptChange } from '@/state/ledger-actions';
 import { AdjustmentList } from './AdjustmentList';
 import { BrushBar } from './BrushBar';
 import { LineRow } from './LineRow';
+import { MerchantField } from './MerchantField';
 import { SourcePreview } from './preview/SourcePreview';
 import { ReadingProgress } from './ReadingProgress';
 import type { Scoped } from './receipt-scope';
@@ -72,6 +73,7 @@ function Editor({ scope }: Scoped) {
   return (
     <Screen
       title={receiptName(receipt)}
+      titleField={readOnly ? undefined : <MerchantField scope={scope} />}
       subtitle={`${receiptNumber(ledger.receipts.indexOf(receipt))} · ${receipt.reviewState === 'reviewed' ? 'Reviewed' : 'Unreviewed'}`}
       actions={!readOnly && <TopBarActions scope={scope} />}
       footer={

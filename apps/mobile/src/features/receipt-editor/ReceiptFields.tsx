@@ -4,25 +4,19 @@ import {
   formatDay,
   formatPlain,
   isConverted,
-  limitedText,
-  LIMITS,
   negatedIf,
   parseAmount,
   setDate,
-  setMerchant,
   setPrintedTotal,
 } from '@tallyslip/core';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Row } from '@/components/layout';
 import { SwitchRow } from '@/components/rows';
-import { NumberField, PickerField, TextField } from '@/components/TextField';
+import { NumberField, PickerField } from '@/components/TextField';
 import { useServices } from '@/state/hooks';
 import type { Scoped } from './receipt-scope';
 import { useLiveField } from './use-live-field';
-
-const merchantError = (text: string) =>
-  attempt(() => limitedText(text, 'A merchant’s name', LIMITS.merchantLength)).error;
 
 function DateField({ scope: { receipt, readOnly, locale, change } }: Scoped) {
   const { DatePicker, now } = useServices();
@@ -62,11 +56,6 @@ export function ReceiptFields({ scope }: Scoped) {
   const parse = (text: string) =>
     attempt(() => (text.trim() ? parseAmount(text, currency, locale) : null));
 
-  const merchantField = useLiveField({
-    stored: receipt.merchant,
-    errorIn: merchantError,
-    save: (text, undoGroup) => merchantError(text) ?? change(setMerchant(text), undoGroup),
-  });
   const totalField = useLiveField({
     stored: total === null ? '' : formatPlain(Math.abs(total), currency, locale),
     errorIn: (text) => parse(text).error,
@@ -85,13 +74,6 @@ export function ReceiptFields({ scope }: Scoped) {
 
   return (
     <>
-      <TextField
-        label="Merchant"
-        placeholder="Where was it?"
-        autoCapitalize="words"
-        readOnly={readOnly}
-        {...merchantField}
-      />
       <Row wrap style={styles.pair}>
         <View style={styles.half}>
           <DateField scope={scope} />

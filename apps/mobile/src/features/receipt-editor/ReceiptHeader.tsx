@@ -1,7 +1,7 @@
-import { assignRest, countOf, nameOf, setSolePayer, tipTotal } from '@tallyslip/core';
+import { assignRest, countOf, nameOf, setSolePayer } from '@tallyslip/core';
 import { router } from 'expo-router';
 import { TextButton } from '@/components/Button';
-import { Column } from '@/components/layout';
+import { Column, Row } from '@/components/layout';
 import { PersonChoice } from '@/components/PersonChoice';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
@@ -16,41 +16,40 @@ function Payers({ scope }: Scoped) {
   const { address, ledger, receipt, readOnly, format, change, open } = scope;
   const { people } = ledger;
   const { payments } = receipt;
-  const more =
-    payments.length > 1
-      ? 'Change payers'
-      : tipTotal(receipt, people) > 0
-        ? 'Several, or tip apart'
-        : 'Several payers';
+  if (people.length === 0) {
+    const href = settlementHref(address.settlementId, 'people-sheet');
+    return (
+      <TextButton
+        icon="user-plus"
+        label="Add the people first"
+        onPress={() => router.navigate(href)}
+      />
+    );
+  }
+  const listed = payments.map(
+    (one) => `${nameOf(people, one.personId)} ${format(one.amountMinor ?? 0)}`,
+  );
   return (
-    <Section
-      label="Paid by"
-      accessory={
-        !readOnly &&
-        people.length > 1 && <TextButton label={more} onPress={() => open('payers-sheet')} />
-      }
-    >
-      {people.length === 0 ? (
+    <Row>
+      <Column fill>
+        {readOnly || payments.length > 1 ? (
+          <Text>{listed.join(' · ') || 'Nobody'}</Text>
+        ) : (
+          <PersonChoice
+            label="Paid by"
+            people={people}
+            selectedId={payments[0]?.personId}
+            onSelect={(id) => change(setSolePayer(id))}
+          />
+        )}
+      </Column>
+      {!readOnly && people.length > 1 && (
         <TextButton
-          icon="user-plus"
-          label="Add the people first"
-          onPress={() => router.navigate(settlementHref(address.settlementId, 'people-sheet'))}
-        />
-      ) : readOnly || payments.length > 1 ? (
-        <Text>
-          {payments
-            .map((one) => `${nameOf(people, one.personId)} ${format(one.amountMinor ?? 0)}`)
-            .join(' · ') || 'Nobody'}
-        </Text>
-      ) : (
-        <PersonChoice
-          label="Paid by"
-          people={people}
-          selectedId={payments[0]?.personId}
-          onSelect={(id) => change(setSolePayer(id))}
+          label={payments.length > 1 ? 'Change payers' : 'Several'}
+          onPress={() => open('payers-sheet')}
         />
       )}
-    </Section>
+    </Row>
   );
 }
 
@@ -59,12 +58,18 @@ export function ReceiptHeader({ scope, brush }: Scoped & { brush: Brush }) {
   const hasRest =
     ledger.people.length > 0 && breakdown.problems.some(({ kind }) => kind === 'unassigned');
   return (
-    <Column gap="xs" style={{ paddingHorizontal: space.lg, paddingTop: space.sm }}>
+    <Column style={{ paddingHorizontal: space.lg, paddingTop: space.sm }}>
       <Column gap="sm">
         <ReceiptNotices scope={scope} />
         <ReceiptFields scope={scope} />
+        <Column gap="xs">
+          <Text variant="caption" color="muted">
+            Paid by
+          </Text>
+          <Payers scope={scope} />
+        </Column>
       </Column>
-      <Payers scope={scope} />
+
       <Section
         label={receipt.lines.length > 0 ? countOf(receipt.lines.length, 'line') : 'Lines'}
         accessory={

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { Button, IconButton } from '@/components/Button';
 import { LIST_PADDING, Screen, ScreenScroll } from '@/components/Screen';
+import { BackupNote } from '@/features/backup/BackupNote';
 import { useAction, useSession } from '@/state/hooks';
 import { deleteSettlement } from '@/state/ledger-actions';
 import type { SettlementSummary } from '@/storage/repository';
@@ -55,6 +56,7 @@ export function SettlementsScreen() {
           renderItem={({ item }) => (
             <SettlementCard summary={item} onDelete={() => askToDelete(item)} />
           )}
+          ListHeaderComponent={<BackupNote />}
           onEndReached={() => summaries.length === limit && setLimit(limit * 2)}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={LIST_PADDING}

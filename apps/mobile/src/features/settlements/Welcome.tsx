@@ -59,7 +59,7 @@ export function Welcome() {
 
 const useStyles = themedStyles((colors) => ({
   welcome: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.sm },
-  pitch: { maxWidth: 300 },
+  pitch: { maxWidth: 270 },
   promise: { marginTop: space.sm },
   halo: {
     width: 232,

@@ -110,5 +110,5 @@ const useStyles = themedStyles((colors) => ({
     boxShadow: '0 1px 4px #00000040',
   },
   left: { left: space.sm },
-  right: { right: space.sm },
+  right: { right: 2, flexDirection: 'column' },
 }));

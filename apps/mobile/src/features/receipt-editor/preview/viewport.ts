@@ -19,7 +19,7 @@ export interface Frame {
 }
 
 const MAX_SCALE = 8;
-const TEXT_MARGIN = 1.3;
+const TEXT_MARGIN = 1.36;
 
 /** A distance on the screen, as a distance on the page. */
 export function onPage({ x, y }: Point, { scale, turns }: Viewpoint): Point {

@@ -1,0 +1,57 @@
+import { attempt, limitedText, LIMITS, setMerchant } from '@tallyslip/core';
+import { TextInput } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { Row } from '@/components/layout';
+import { FieldError } from '@/components/TextField';
+import { themedStyles, TOUCH_TARGET, typeScale, useColors } from '@/theme';
+import type { Scoped } from './receipt-scope';
+import { useLiveField } from './use-live-field';
+
+const errorIn = (text: string) =>
+  attempt(() => limitedText(text, 'A merchant’s name', LIMITS.merchantLength)).error;
+
+/** The editor's title is the merchant, typed in place, which leaves more room for the lines. */
+export function MerchantField({ scope: { receipt, change } }: Scoped) {
+  const styles = useStyles();
+  const { error, ...field } = useLiveField({
+    stored: receipt.merchant,
+    errorIn,
+    save: (text, undoGroup) => errorIn(text) ?? change(setMerchant(text), undoGroup),
+  });
+  return (
+    <>
+      <Row style={styles.row}>
+        <Icon name="edit-2" size={14} />
+        <TextInput
+          aria-label="Merchant"
+          placeholder="Merchant"
+          placeholderTextColor={useColors().muted}
+          autoCapitalize="words"
+          autoComplete="off"
+          returnKeyType="done"
+          maxFontSizeMultiplier={2}
+          style={styles.input}
+          {...field}
+        />
+      </Row>
+      <FieldError message={error} />
+    </>
+  );
+}
+
+const { lineHeight, ...headingFont } = typeScale.heading;
+
+const useStyles = themedStyles((colors) => ({
+  // A full-size target that takes the room of a plain title.
+  row: { marginVertical: (lineHeight - TOUCH_TARGET) / 2 },
+  input: {
+    ...headingFont,
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    padding: 0,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));
