@@ -26,7 +26,7 @@ const named = (description, quantity = 1) => ({ description, quantity });
  * Lines: Ana 19.34, Ben 25.33 and Cy 19.83. With tax and tip they owe 24.45, 32.03 and 25.08 of the
  * 81.56 that Ana paid.
  */
-export const dinnerReceipt = (fields = {}) =>
+const dinnerReceipt = () =>
   receipt({
     merchant: 'Trattoria Lucia',
     lines: [
@@ -37,23 +37,26 @@ export const dinnerReceipt = (fields = {}) =>
       weightedLine(1200, { ben: 2, cy: 1 }, named('Lemonade', 3)),
     ],
     adjustments: [adjustment('tax', 545), adjustment('tip', 1800, { inputType: 'percent' })],
-    ...fields,
   });
 
-export const dinner = (fields = {}) =>
-  finalized(ledger([dinnerReceipt(fields)], { title: 'Friday dinner' }));
+export const dinner = () => finalized(ledger([dinnerReceipt()], { title: 'Friday dinner' }));
 
 const takeTotal = (one, { people }) => ({
   ...one,
   printedTotalMinor: breakdownOf(one, people).computedTotalMinor,
 });
 
+function halfOff(receiptId, lines) {
+  const onlyLines = { lineIds: lines.map(({ id }) => id), basisPoints: 5000 };
+  const discount = saveAdjustment(adjustment('discount', 0, { onlyLines }));
+  return [editReceipt(receiptId, discount), editReceipt(receiptId, takeTotal)];
+}
+
 /** A receipt in francs, half off the food, a return slip and cash paid back. */
 export function weekend() {
   const fondue = [line(900, ['ana', 'ben'], named('Fondue')), line(425, ['ben'], named('Tea'))];
   const food = [line(1200, ['ana'], named('Pizza')), line(801, ['cy'], named('Pasta'))];
   const wine = customLine(1500, { ana: 500, ben: 1000 }, named('Wine'));
-  const onlyLines = { lineIds: food.map(({ id }) => id), basisPoints: 5000 };
   const receipts = [
     receipt({ id: 'swiss', merchant: 'Chalet', lines: fondue }),
     receipt({ id: 'offer', merchant: 'Osteria', date: '2027-01-03', lines: [...food, wine] }),
@@ -68,15 +71,23 @@ export function weekend() {
       ledger(receipts, { title: 'Alps weekend', currencyCode: 'EUR' }),
       editReceipt('swiss', setReceiptCurrency('CHF')),
       editReceipt('swiss', convertReceipt(1410)),
-      editReceipt('offer', saveAdjustment(adjustment('discount', 0, { onlyLines }))),
-      editReceipt('offer', takeTotal),
+      ...halfOff('offer', food),
       editReceipt('offer', setPayments(amountsOf({ ana: 2000, cy: 501 }))),
       recordRepayment({ fromId: 'ben', toId: 'ana', amountMinor: 500 }),
     ),
   );
 }
 
-export const TWENTY_NAMES = [
+/** Ben's dishes at 10.00 each, with half off them but not off his wine. */
+export function halfOffTheFood(dishes) {
+  const food = Array.from({ length: dishes }, (_, at) =>
+    line(1000, ['ben'], named(`Dish ${at + 1}`)),
+  );
+  const offer = receipt({ id: 'offer', lines: [...food, line(900, ['ben'], named('Wine'))] });
+  return finalized(edited(ledger([offer]), ...halfOff('offer', food)));
+}
+
+const TWENTY_NAMES = [
   'Ana',
   'Maximiliana Wolfeschlegelsteinhausen III',
   'محمد عبد الرحمن',

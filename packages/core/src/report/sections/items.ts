@@ -1,13 +1,15 @@
 import { breakdownOf } from '../../calc/breakdown';
-import { reduces, totalsByPerson, type Split } from '../../calc/split';
-import type { Adjustment, Minor, Receipt } from '../../model/types';
+import { totalsByPerson, type Split } from '../../calc/split';
+import { originalsOf } from '../../edits/foreign';
+import type { Minor, Receipt } from '../../model/types';
 import { allocate } from '../../money/allocate';
 import { formatBasisPoints, formatQuantity } from '../../money/format';
-import { negatedIf, sumOf } from '../../money/sum';
+import { sumOf } from '../../money/sum';
 import { joined, muted, phrase, typed, type Content, type Markup } from '../layout/markup';
 import type { Report } from '../report';
 
-const MOST_LINES_NAMED = 6;
+/** In characters. Past it, the lines that an adjustment is limited to are marked instead of named. */
+const LONGEST_LIST = 80;
 
 /** A line or an adjustment, with what a reader needs to check it. */
 export interface Item {
@@ -15,7 +17,7 @@ export interface Item {
   /** Its name, with its quantity or rate, and the lines that it is limited to. */
   label: Markup;
   /** As printed, on a receipt that was converted from another currency. */
-  originalMinor: Minor | undefined;
+  originalMinor: Minor;
 }
 
 /** A charge on some lines only is stored as set amounts. This recovers the proportions behind them. */
@@ -34,43 +36,55 @@ function asProportional(split: Split, chosen: readonly Split[]): Split {
   return agrees ? { ...split, method: 'proportional', totalWeight, shares } : split;
 }
 
-function lineNames(chosen: readonly Split[]): Markup {
-  const named = chosen.slice(0, MOST_LINES_NAMED).map(({ name }) => typed(name));
-  const more = chosen.length - named.length;
-  return joined([joined(named, ', '), more > 0 ? `${more} more` : ''], ' and ');
+/** The lines that an adjustment is limited to, and how the reader is pointed at them. */
+function scopeOf(lines: readonly Split[], lineIds: readonly string[], mark: string) {
+  const ids = new Set(lineIds);
+  const chosen = lines.filter(({ id }) => ids.has(id));
+  const names = joined(
+    chosen.map(({ name }) => typed(name)),
+    ', ',
+  );
+  const isNamed = names.shown.length <= LONGEST_LIST;
+  return {
+    chosen,
+    words: phrase`only on ${isNamed ? names : `the lines marked ${mark}`}`,
+    markOn: (lineId: string) => (!isNamed && ids.has(lineId) ? mark : ''),
+  };
 }
 
 /** A receipt's lines and then its adjustments. */
 export function itemsOf({ ledger, locale, amount }: Report, receipt: Receipt): Item[] {
-  const { lines, adjustments, subtotalMinor } = breakdownOf(receipt, ledger.people);
-  const rate = (basisPoints: number, base: Minor) =>
-    `${formatBasisPoints(basisPoints, locale)}% of ${amount(base)}`;
+  const { lines, adjustments } = breakdownOf(receipt, ledger.people);
+  const scopes = receipt.adjustments.map(
+    ({ onlyLines }, at) => onlyLines && scopeOf(lines, onlyLines.lineIds, `[${at + 1}]`),
+  );
+  const labelled = (split: Split, ...details: Content[]) => ({
+    split,
+    label: joined([typed(split.name), ...details.map(muted)], ' '),
+  });
 
-  function explain({ onlyLines, inputType, value }: Adjustment, split: Split): [Split, Content] {
-    if (!onlyLines)
-      return [split, inputType === 'percent' ? `(${rate(value, subtotalMinor)})` : ''];
-    const { lineIds, basisPoints } = onlyLines;
-    const chosen = lines.filter(({ id }) => lineIds.includes(id));
-    const base = sumOf(chosen, ({ amountMinor }) => amountMinor);
-    const size = basisPoints === undefined ? '' : `${rate(basisPoints, base)}, `;
-    return [asProportional(split, chosen), phrase`(${size}only on ${lineNames(chosen)})`];
-  }
-
-  const originals = [
-    ...receipt.lines.map(({ originalMinor }) => originalMinor),
-    ...receipt.adjustments.map(({ kind, originalMinor = 0 }) =>
-      negatedIf(reduces(kind), originalMinor),
-    ),
-  ];
-  return [
-    ...receipt.lines.map(({ quantity }, at): [Split, Content] => [
+  const lineItems = receipt.lines.map(({ id, quantity }, at) =>
+    labelled(
       lines[at]!,
       quantity === 1 ? '' : `×\u00a0${formatQuantity(quantity, locale)}`,
-    ]),
-    ...receipt.adjustments.map((adjustment, at) => explain(adjustment, adjustments[at]!)),
-  ].map(([split, detail], at) => ({
-    split,
-    label: joined([typed(split.name), muted(detail)], ' '),
-    originalMinor: originals[at],
+      ...scopes.map((scope) => scope?.markOn(id) ?? ''),
+    ),
+  );
+  const adjustmentItems = receipt.adjustments.map(({ inputType, value, onlyLines }, at) => {
+    const [split, scope] = [adjustments[at]!, scopes[at]];
+    const basisPoints = inputType === 'percent' ? value : onlyLines?.basisPoints;
+    const base = sumOf(scope?.chosen ?? lines, ({ amountMinor }) => amountMinor);
+    const rate = basisPoints ? `${formatBasisPoints(basisPoints, locale)}% of ${amount(base)}` : '';
+    const terms = joined([rate, scope?.words ?? ''], ', ');
+    return labelled(
+      scope ? asProportional(split, scope.chosen) : split,
+      terms.html && phrase`(${terms})`,
+    );
+  });
+
+  const originals = originalsOf(receipt);
+  return [...lineItems, ...adjustmentItems].map((item, at) => ({
+    ...item,
+    originalMinor: originals[at]!,
   }));
 }

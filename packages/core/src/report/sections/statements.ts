@@ -47,7 +47,7 @@ function entryRows(report: Report, entry: StatementEntry, items: Items): TableRo
 
   const rows = entry.items.map(({ split: { id }, share: { personId, amountMinor } }) => {
     if (repayment) return ['Repayment received', muted('counts as owed'), amount(amountMinor)];
-    const { split, label, originalMinor = 0 } = items.get(receipt)!.get(id)!;
+    const { split, label, originalMinor } = items.get(receipt)!.get(id)!;
     const share = split.shares.find((one) => one.personId === personId)!;
     const original = foreign ? muted(`(${formatMoney(originalMinor, foreign, locale)})`) : '';
     const reason = muted(shareReason(split, share, amount));
