@@ -4,7 +4,9 @@ import {
   currencyOf,
   editReceipt,
   finalize,
+  formatAmount,
   markReviewed,
+  settle,
   type Adjustment,
   type AdjustmentKind,
   type Edit,
@@ -16,6 +18,7 @@ import {
   type Person,
   type Receipt,
   type ReceiptEdit,
+  type Split,
 } from '@tallyslip/core';
 
 export const NOW = '2027-01-08T12:00:00.000Z';
@@ -152,3 +155,16 @@ export const withFirstReceipt = (start: Ledger, ...changes: ReceiptEdit[]): Ledg
 /** Reviews every receipt, then finalizes. */
 export const finalized = (draft: Ledger): Ledger =>
   edited(draft, ...draft.receipts.map(({ id }) => editReceipt(id, markReviewed)), finalize);
+
+export const dollars = (amount: Minor) => formatAmount(amount, currencyOf('USD'), EN_US);
+
+/** A split as `{ ana: 334, ben: 333 }`. */
+export const sharesOf = ({ shares }: Split) =>
+  Object.fromEntries(shares.map(({ personId, amountMinor }) => [personId, amountMinor]));
+
+/** What each person owes on the ledger's first receipt. */
+export const owedOnFirst = ({ receipts, people }: Ledger) =>
+  Object.fromEntries(breakdownOf(receipts[0]!, people).owed);
+
+export const netsOf = (trip: Ledger) =>
+  Object.fromEntries(settle(trip).balances.map(({ personId, netMinor }) => [personId, netMinor]));

@@ -62,8 +62,9 @@ export const isPainted = ({ shares }: Line, brush: readonly string[]): boolean =
 
 function painted(line: Line, brush: readonly string[]): LineSplit {
   const [personId] = brush;
+  if (personId === undefined) return line;
   const remove = isPainted(line, brush);
-  if (brush.length !== 1 || personId === undefined) return equalAmong(remove ? [] : brush);
+  if (brush.length > 1) return equalAmong(remove ? [] : brush);
   const shares = remove
     ? line.shares.filter((share) => share.personId !== personId)
     : [...line.shares, { personId }];

@@ -18,7 +18,8 @@ function westernDigit(digit: string): string {
 
 const plain = (text: string) =>
   text
-    .normalize('NFKC')
+    // Raised digits stay as they are, or "12⁹⁹" would become 1299.
+    .replace(/\P{No}+/gu, (run) => run.normalize('NFKC'))
     .replace(/\p{Cf}/gu, '')
     .replace(/\p{Nd}/gu, westernDigit)
     .replace(/[\u2010-\u2015\u2212]/g, '-')
@@ -54,7 +55,8 @@ function parseDecimal(text: string, locale: Locale, what: string): Decimal {
 function withoutCurrencyMarks(text: string, code: string): string {
   const symbols = (findCurrency(code)?.symbols ?? []).map(plain);
   const prefixed = symbols.flatMap((symbol) => [code.slice(0, 2) + symbol, code[0] + symbol]);
-  return [code, ...prefixed, ...symbols].reduce((rest, mark) => {
+  const marks = [code, ...prefixed, ...symbols].sort((a, b) => b.length - a.length);
+  return marks.reduce((rest, mark) => {
     const at = rest.toLowerCase().indexOf(mark.toLowerCase());
     const [before, after] = [rest.slice(0, at), rest.slice(at + mark.length)];
     if (at < 0 || (/\d/.test(before) && /\d/.test(after))) return rest;
@@ -87,7 +89,9 @@ export function parseAmount(text: string, currency: Currency, locale: Locale): M
 
 export function parsePercent(text: string, locale: Locale): Decimal {
   // No rate runs to thousands, so either separator is the decimal mark.
-  const number = plain(text).replace(/\s*%$/, '').replace(/[.,]/, locale.decimalMark);
+  const number = plain(text)
+    .replace(/^[%٪] *| *[%٪]$/, '')
+    .replace(/[.,]/, locale.decimalMark);
   const percent = parseDecimal(number, locale, 'a percentage');
   const limit = LIMITS.basisPoints / 100;
   ensure(
