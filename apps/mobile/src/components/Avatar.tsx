@@ -5,9 +5,11 @@ import { Text } from './Text';
 
 /** "AL" for Ana Lima, and "An" for Ana, so that she differs from Alex. */
 function initialsOf(name: string): string {
-  const [first = [], second] = name.split(' ').map((word) => [...word]);
+  const [first = [], second] = (name.match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu) ?? [name]).map(
+    (word) => [...word],
+  );
   // Other scripts' letters are too wide, or join up, so they stand alone.
-  if (!/^[0-\u052f]/.test(name)) return first[0] ?? '';
+  if (!/^[0-\u052f]/.test(first.join(''))) return first[0] ?? '';
   return (first[0]?.toUpperCase() ?? '') + (second?.[0]?.toUpperCase() ?? first[1] ?? '');
 }
 

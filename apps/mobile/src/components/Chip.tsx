@@ -27,6 +27,7 @@ export function Chip({ label, detail, onPress, selected, icon, person }: Props) 
       onPress={() => onPress()}
       style={[
         styles.chip,
+        person && styles.name,
         !!detail && styles.stacked,
         selected
           ? { backgroundColor: tint, borderColor: tint }
@@ -55,11 +56,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    maxWidth: 240,
     paddingHorizontal: 10,
     borderRadius: radius.md,
     borderWidth: 1,
   },
   stacked: { flexDirection: 'column', flexGrow: 1, gap: 0, paddingVertical: space.sm },
+  name: { maxWidth: 160 },
   dot: { width: 8, height: 8, borderRadius: radius.round },
 });

@@ -92,6 +92,7 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: 56,
+    paddingVertical: 6,
     paddingLeft: space.xs,
     paddingRight: space.sm,
   },

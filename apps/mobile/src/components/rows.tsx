@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { radius, space, themedStyles, useColors } from '@/theme';
 import { Icon } from './Icon';
-import { Column } from './layout';
+import { Column, Row } from './layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -18,19 +18,27 @@ interface ToggleProps extends RowProps {
   onChange(value: boolean): void;
 }
 
+const ROOM_FOR_BOX = 120;
+
+/** A long label sends what stands beside it to the next line, rather than be squeezed. */
+const roomFor = (label: string) => Math.min(label.length * 9, 130);
+
 function RowContent({ label, detail, leading, trailing }: RowProps) {
+  const styles = useStyles();
   return (
     <>
       {leading}
-      <Column fill>
-        <Text>{label}</Text>
-        {!!detail && (
-          <Text variant="detail" color="muted">
-            {detail}
-          </Text>
-        )}
-      </Column>
-      {trailing}
+      <Row fill wrap style={styles.content}>
+        <Column style={[styles.words, { flexBasis: roomFor(label) }]}>
+          <Text>{label}</Text>
+          {!!detail && (
+            <Text variant="detail" color="muted">
+              {detail}
+            </Text>
+          )}
+        </Column>
+        {trailing}
+      </Row>
     </>
   );
 }
@@ -67,7 +75,7 @@ export function CheckRow({ value, onChange, role = 'checkbox', control, ...conte
         role={role}
         aria-checked={value}
         onPress={() => onChange(!value)}
-        style={[styles.row, styles.grow]}
+        style={[styles.row, styles.words, { flexBasis: roomFor(content.label) + ROOM_FOR_BOX }]}
       >
         <View style={[styles.box, role === 'radio' && styles.round, value && styles.ticked]}>
           {value && <Icon name="check" size={15} color="onAccent" />}
@@ -118,7 +126,8 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'flex-end',
     columnGap: space.sm,
   },
-  grow: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  content: { justifyContent: 'flex-end', rowGap: 0 },
+  words: { flexGrow: 1, flexShrink: 1 },
   box: {
     width: 22,
     height: 22,

@@ -51,7 +51,7 @@ export function ReceiptRow({ ledger, receipt }: { ledger: Ledger; receipt: Recei
         </Text>
       </View>
       <Column fill gap="xs">
-        <Row spread wrap style={styles.line}>
+        <Row wrap style={styles.line}>
           <Text variant="strong" numberOfLines={2} style={styles.words}>
             {receiptName(receipt)}
           </Text>
@@ -59,7 +59,7 @@ export function ReceiptRow({ ledger, receipt }: { ledger: Ledger; receipt: Recei
             {total === null ? 'No total' : format(total, currency, locale)}
           </Text>
         </Row>
-        <Row spread wrap style={styles.line}>
+        <Row wrap style={styles.line}>
           <Text variant="detail" color="muted" numberOfLines={2} style={styles.words}>
             {date ? formatDay(date, locale) : 'No date'} · {whoPaid(ledger, receipt)}
           </Text>
@@ -93,6 +93,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.md,
     backgroundColor: colors.sunken,
   },
-  line: { rowGap: 2 },
+  line: { rowGap: 2, justifyContent: 'flex-end' },
   words: { flexGrow: 1, flexBasis: 120 },
 }));

@@ -11,9 +11,8 @@ import {
 } from '@tallyslip/core';
 import { TextButton } from '@/components/Button';
 import { Chip } from '@/components/Chip';
-import { Column, Row } from '@/components/layout';
+import { Row } from '@/components/layout';
 import { ListRow } from '@/components/rows';
-import { LIST_PADDING } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { Amounts } from './Amounts';
@@ -37,7 +36,7 @@ export function AdjustmentList({ scope }: Scoped) {
   const { lines, adjustments, foreign } = receipt;
   const canAdd = !readOnly && foreign?.totalMinor === undefined;
   return (
-    <Column gap="sm" style={LIST_PADDING}>
+    <>
       {lines.length === 0 && (
         <Text color="muted">No lines yet. Add each item, or one line for the whole bill.</Text>
       )}
@@ -80,6 +79,6 @@ export function AdjustmentList({ scope }: Scoped) {
           ))}
         </Row>
       )}
-    </Column>
+    </>
   );
 }

@@ -106,6 +106,7 @@ const useStyles = themedStyles((colors) => ({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    paddingRight: space.lg,
     justifyContent: 'flex-end',
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.hairline,
@@ -130,10 +131,9 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: space.xs,
-    minWidth: 100,
+    minWidth: 84,
     maxWidth: '100%',
     paddingLeft: space.sm,
-    paddingRight: space.lg,
   },
   nobody: {
     width: 24,

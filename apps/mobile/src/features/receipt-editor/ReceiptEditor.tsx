@@ -1,9 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { paintLine, receiptName, receiptNumber, type Line } from '@tallyslip/core';
 import { useCallback, useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { IconButton } from '@/components/Button';
-import { Screen } from '@/components/Screen';
+import { Column } from '@/components/layout';
+import { LIST_PADDING, Screen } from '@/components/Screen';
 import { orShowFailure } from '@/state/failures';
 import { useScreenState, useSession } from '@/state/hooks';
 import { undoReceiptChange } from '@/state/ledger-actions';
@@ -19,6 +20,9 @@ import { ReconciliationBar } from './ReconciliationBar';
 import { ReviewButton } from './ReviewButton';
 import { useBrush } from './use-brush';
 import { useKeyboardOpen } from './use-keyboard-open';
+
+/** With less, as under large text, the photo starts folded and the totals scroll with the lines. */
+const ROOMY_HEIGHT = 540;
 
 function TopBarActions({ scope: { address, open } }: Scoped) {
   const session = useSession();
@@ -47,7 +51,9 @@ function Editor({ scope }: Scoped) {
   const typing = useKeyboardOpen();
   const list = useRef<FlashListRef<Line>>(null);
   const [selectedId, select] = useState<string>();
-  const [folded, setFolded] = useState(false);
+  const { height, fontScale } = useWindowDimensions();
+  const isCramped = height / fontScale < ROOMY_HEIGHT;
+  const [folded, setFolded] = useState(isCramped);
   const showsPhoto = !!receipt.sourcePath && !folded;
 
   const editLine = useCallback(
@@ -81,7 +87,7 @@ function Editor({ scope }: Scoped) {
           {!readOnly && !typing && receipt.lines.length > 0 && (
             <BrushBar scope={scope} brush={brush} />
           )}
-          <ReconciliationBar scope={scope} />
+          {!isCramped && <ReconciliationBar scope={scope} />}
           {!readOnly && !typing && <ReviewButton scope={scope} />}
         </>
       }
@@ -116,7 +122,12 @@ function Editor({ scope }: Scoped) {
           />
         )}
         ListHeaderComponent={<ReceiptHeader scope={scope} brush={brush} />}
-        ListFooterComponent={<AdjustmentList scope={scope} />}
+        ListFooterComponent={
+          <Column gap="sm" style={LIST_PADDING}>
+            <AdjustmentList scope={scope} />
+            {isCramped && <ReconciliationBar scope={scope} />}
+          </Column>
+        }
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
       />

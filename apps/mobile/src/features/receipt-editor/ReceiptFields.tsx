@@ -75,10 +75,10 @@ export function ReceiptFields({ scope }: Scoped) {
   return (
     <>
       <Row wrap style={styles.pair}>
-        <View style={styles.half}>
+        <View style={styles.date}>
           <DateField scope={scope} />
         </View>
-        <View style={[styles.half, totalField.value.length > 9 && styles.whole]}>
+        <View style={[styles.total, totalField.value.length > 8 && styles.whole]}>
           <NumberField
             label="Printed total"
             placeholder={format(0)}
@@ -102,6 +102,7 @@ export function ReceiptFields({ scope }: Scoped) {
 
 const styles = StyleSheet.create({
   pair: { alignItems: 'flex-start' },
-  half: { flexGrow: 1, flexBasis: 140 },
+  date: { flexGrow: 1, flexBasis: 156 },
+  total: { flexGrow: 2, flexBasis: 120 },
   whole: { flexBasis: 220 },
 });

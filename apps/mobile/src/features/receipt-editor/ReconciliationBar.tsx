@@ -16,11 +16,12 @@ export function ReconciliationBar({ scope }: Scoped) {
 
   return (
     <>
-      <Row spread wrap accessible role="status" testID="reconciliation" style={styles.figures}>
-        <Text variant="detail" color="muted">
-          Computed <Text variant="control">{format(breakdown.computedTotalMinor)}</Text>
-          {'  ·  '}Printed{' '}
-          <Text variant="control">{printed === null ? '—' : format(printed)}</Text>{' '}
+      <Row wrap accessible role="status" testID="reconciliation" style={styles.figures}>
+        <Text variant="caption" color="muted">
+          Computed <Text variant="control">{format(breakdown.computedTotalMinor)}</Text>{' '}
+        </Text>
+        <Text variant="caption" color="muted" style={styles.printed}>
+          Printed <Text variant="control">{printed === null ? '—' : format(printed)}</Text>{' '}
         </Text>
         {problem?.kind === 'difference' && (
           <Badge tone="danger" label={shortOrOver(problem.shortMinor, format)} />
@@ -55,6 +56,7 @@ export function ReconciliationBar({ scope }: Scoped) {
 
 const useStyles = themedStyles((colors) => ({
   figures: { minHeight: 22, rowGap: 2 },
+  printed: { flexGrow: 1 },
   fix: {
     flexDirection: 'row',
     alignItems: 'center',
