@@ -5,7 +5,7 @@ import { dateOf } from './details/date';
 import { merchantOf } from './details/merchant';
 import type { Row } from './layout/box';
 import { rowsOf } from './layout/rows';
-import { doubtfulRows } from './meaning/doubts';
+import { addsUp, doubtfulRows } from './meaning/doubts';
 import { entriesOf, textOf, type Entry, type OtherReadings } from './meaning/entries';
 import { solve, type Solution } from './meaning/search';
 import type { Reading, ReadingContext, Recognition, RecognizedLine } from './types';
@@ -19,9 +19,9 @@ export interface Analysis extends Solution {
 /** A reading that costs no more than this needs no second opinion. */
 export const CONVINCING = 2;
 
-/** Slopes to try where the rows' own leave each price beside the wrong name. */
-const LEANS = [0.04, -0.04, 0.08, -0.08];
-const LEAN_COST = 15;
+/** Where a fold leaves each price beside the wrong name, the column is tried this many rows off. */
+const SHIFTS = [0.6, -0.6, 1.1, -1.1];
+const SHIFT_COST = 1.5;
 
 function analyseRows(rows: readonly Row[], home: Currency, others: OtherReadings): Analysis {
   const texts = rows.map((row) => textOf(row));
@@ -39,11 +39,11 @@ export function analyse(
   others: OtherReadings = new Map(),
 ): Analysis {
   let best = analyseRows(rowsOf(lines), home, others);
-  for (const lean of LEANS) {
+  for (const shift of SHIFTS) {
     if (best.cost <= CONVINCING) break;
-    const leaning = analyseRows(rowsOf(lines, lean), home, others);
-    const cost = leaning.cost + 0.5 + LEAN_COST * Math.abs(lean);
-    if (cost < best.cost) best = { ...leaning, cost };
+    const shifted = analyseRows(rowsOf(lines, shift), home, others);
+    const cost = shifted.cost + SHIFT_COST * Math.abs(shift);
+    if (cost < best.cost && addsUp(shifted.steps)) best = { ...shifted, cost };
   }
   return best;
 }

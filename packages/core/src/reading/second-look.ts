@@ -33,19 +33,25 @@ function emptyCell(entries: readonly Entry[], at: number): Region[] {
   return [{ page, corners: moved as unknown as Corners }];
 }
 
+/** A row's price and, near the total, the words that say what it is. */
+function doubtfulBoxes({ row, price, inColumn }: Entry, nearTotal: boolean) {
+  const numeric = row.filter(
+    ({ line: { text } }) =>
+      /[\d$]/.test(text) && (text.length < 12 || /\d[.,:] ?\d{1,3}\D{0,4}$/.test(text)),
+  );
+  const labels =
+    nearTotal && numeric.length > 0 ? row.filter(({ line }) => line.confidence < 0.95) : [];
+  const end = inColumn && (price || row.length > 1) && numeric.length === 0 ? row.slice(-1) : [];
+  return [...new Set([...numeric.slice(-1), ...end, ...labels])];
+}
+
 /** The regions worth reading again, and how to work their text in. Null where there are none. */
 export function secondLookAt(lines: readonly RecognizedLine[], { entries, steps }: Analysis) {
-  const counted = steps.filter(({ role }) => role.act !== 'note').map(({ at }) => at);
-  const [first, last] = [counted[0] ?? 0, counted.at(-1) ?? entries.length];
+  const first = steps.find(({ role }) => role.act !== 'note')?.at ?? 0;
+  const last = Math.max(first, ...steps.slice(-2).map(({ at }) => at));
   const rows = [...entries.keys()].filter((at) => at >= first - MARGIN && at <= last + MARGIN);
   const boxes = rows
-    .flatMap((at) =>
-      entries[at]!.row.filter((box, column, row) =>
-        column === row.length - 1
-          ? entries[at]!.inColumn || entries[at]!.price
-          : /\d[.,]\d/.test(box.line.text) || (at > last - 5 && box.line.confidence < 0.95),
-      ),
-    )
+    .flatMap((at) => doubtfulBoxes(entries[at]!, at > last - 2 * MARGIN))
     .map(({ line }) => line)
     .filter(isPlaced)
     .sort((a, b) => a.confidence - b.confidence)

@@ -74,7 +74,8 @@ export function dateOf(texts: readonly string[], context: ReadingContext): strin
       [...text.matchAll(form)].map(([match, ...parts]) => ({ text, match, parts, order })),
     ),
   );
-  const shown = printed.flatMap(({ parts, order }) => {
+  const shown = printed.flatMap(({ text, match, parts, order }) => {
+    if (/\d$/.test(text.slice(0, text.indexOf(match)))) return [];
     const possible = (['dmy', 'mdy'] as const).filter(
       (one) => !order && dayFrom(parts, one, '9999'),
     );
@@ -84,7 +85,9 @@ export function dateOf(texts: readonly string[], context: ReadingContext): strin
 
   const scores = new Map<string, number>();
   for (const { text, match, parts, order } of printed) {
-    const clue = shown[0] ?? (/\d\.\d+\.\d/.test(match) ? 'dmy' : usual);
+    const clue =
+      (shown.includes(usual as 'dmy') ? usual : shown[0]) ??
+      (/\d\.\d+\.\d/.test(match) ? 'dmy' : usual);
     const orders: Order[] = order
       ? [order]
       : [usual === 'ymd' ? usual : clue, clue, 'dmy', 'mdy', 'ymd'];

@@ -1,34 +1,82 @@
 import type { Entry } from '../meaning/entries';
+import { LETTERS } from '../words/cues';
+import { ADDRESS, GREETING, NO_NAME, TRADE } from '../words/letterhead';
 
-const HEAD_ROWS = 10;
+const HEAD_ROWS = 20;
+const NOT_LETTERS = new RegExp(`[^${LETTERS}]+`, 'g');
+/** A branch number, a registration number or a heading after the name. */
+const SUFFIX = /\s*(\([\d-]+\w?\)|#\s?\d+.*|\d{5}.*|(tax )?(invoice|receipt))$/i;
+const EDGES = /^[\s*=~:!.,#-]+|[\s*=~:!,/(-]+$/g;
 
-const GREETING =
-  /^.*?(welcome ?to|thank ?(you|s) ?for ?(shopping|dining|visiting|choosing|eating)( ?(at|with))?|willkommen (bei|im)|bienvenue (chez|à)|bienvenidos? a|benvenuti (a|da)|welkom bij|selamat datang di|欢迎光临)/i;
-const NO_NAME =
-  /receipt|invoice|welcome|thank|order|table|server|cashier|guest|check|copy|survey|feedback|www|\.com|@|tel\b|phone|rechnung|quittung|beleg|factu|ticket|scontrino|struk|[領领][収收]|小票/i;
-const ADDRESS =
-  /^\d+ ?[a-z].*\b(st|street|ave|avenue|rd|road|blvd|dr|drive|hwy|way)\b|\d{3}\D{0,2}\d{2}|^(jl|jalan)\b/i;
+const nameIn = (text: string) =>
+  text.replace(GREETING, '').replace(/\s+/g, ' ').replace(SUFFIX, '').replace(EDGES, '');
+const lettersOf = (text: string) => text.replace(NOT_LETTERS, '').toLowerCase();
 
-/** The largest name near the top that is no address, greeting or heading. */
+function looksLikeName(name: string): boolean {
+  return lettersOf(name).length >= Math.max(2, name.length / 2) && !NO_NAME.test(name);
+}
+
+/** A name is large, near the top, above the address, tells its trade, and is printed again below. */
+function scoreOf(
+  name: string,
+  at: number,
+  entries: readonly Entry[],
+  texts: readonly string[],
+): number {
+  const { row, text } = entries[at]!;
+  const height = Math.max(...row.map((box) => box.height));
+  const confidence = Math.max(...row.map(({ line }) => line.confidence));
+  const start = lettersOf(name).slice(0, 6);
+  const signs: [holds: boolean, weight: number][] = [
+    [GREETING.test(text), 1.5],
+    [TRADE.test(name), 1],
+    [ADDRESS.test(entries[at + 1]?.text ?? ''), 0.5],
+    [
+      start.length > 3 &&
+        texts.some(
+          (other, row) => row !== at && other.includes(start) && !ADDRESS.test(entries[row]!.text),
+        ),
+      0.7,
+    ],
+    [start.length < 4, -1],
+    [ADDRESS.test(text) && !TRADE.test(name), -2.5],
+  ];
+  const evidence = signs.reduce((sum, [holds, weight]) => sum + (holds ? weight : 0), 0);
+  return Math.min(height, 2) + 4 * confidence - 0.25 * Math.min(at, 6) + evidence;
+}
+
 export function merchantOf(entries: readonly Entry[], firstItem: number): string | null {
-  const candidates = entries
-    .slice(0, Math.min(HEAD_ROWS, firstItem))
-    .flatMap(({ row, text, wording, price }, at) => {
-      const name = text
-        .replace(GREETING, '')
-        .replace(/\s+/g, ' ')
-        .replace(/^[\s*=~:!-]+|[\s*=~:!-]+$/g, '');
-      if (price || name.length < 2 || wording.letters < Math.max(2, name.length / 3)) return [];
-      const height = Math.max(...row.map((box) => box.height));
-      const confidence = Math.min(...row.map(({ line }) => line.confidence));
-      const score =
-        Math.min(height, 2) +
-        3 * confidence -
-        0.35 * at -
-        2 * Number(NO_NAME.test(name)) -
-        2 * Number(ADDRESS.test(name)) -
-        Number(wording.letters < 4);
-      return [{ name, score }];
-    });
-  return candidates.sort((a, b) => b.score - a.score)[0]?.name ?? null;
+  const texts = entries.map(({ text }) => lettersOf(text));
+  const inHead = (at: number) => at < Math.min(HEAD_ROWS, firstItem);
+  const [best] = entries
+    .flatMap(({ text, price }, at) => {
+      const name =
+        !price &&
+        (inHead(at) || (at > entries.length - HEAD_ROWS && GREETING.test(text))) &&
+        nameIn(text);
+      return name && looksLikeName(name)
+        ? [{ name, at, score: scoreOf(name, at, entries, texts) }]
+        : [];
+    })
+    .sort((a, b) => b.score - a.score);
+  if (!best || best.score < 3) return null;
+
+  // "Luigi's" above "Pizza Kitchen" is one name.
+  const isHalf = (at: number) =>
+    at >= 0 &&
+    inHead(at) &&
+    /^\D{4,20}$/.test(nameIn(entries[at]!.text)) &&
+    looksLikeName(nameIn(entries[at]!.text)) &&
+    entries[at]!.row[0]!.line.confidence > 0.8;
+  const upper = [best.at, best.at - 1].find(
+    (at) =>
+      isHalf(at) &&
+      isHalf(at + 1) &&
+      TRADE.test(entries[at + 1]!.text) &&
+      !TRADE.test(entries[at]!.text) &&
+      !texts[at + 1]!.includes(texts[at]!.slice(0, 4)),
+  );
+  return upper === undefined
+    ? best.name
+    : [upper, upper + 1].map((at) => nameIn(entries[at]!.text)).join(' ');
 }

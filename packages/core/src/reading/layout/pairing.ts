@@ -38,17 +38,21 @@ const textOf = ({ boxes }: Run) => boxes.map(({ line }) => line.text).join(' ');
  * The name that each run of figures belongs to. Across a wide gap a price can sit halfway between
  * two names, so the whole column is paired at once, in order.
  */
-export function pairUp(names: readonly Run[], column: readonly Run[]): Map<Run, Run> {
+export function pairUp(
+  names: readonly Run[],
+  column: readonly Run[],
+  shift: number,
+): Map<Run, Run> {
   const bonuses = names.map((run) => (wordingOf(textOf(run)).purity > 0.6 ? KEYWORD_BONUS : 0));
   let pairings: Pairing[] = [{ cost: 0, name: -1, offset: 0 }];
   let first = 0;
   for (const figures of column) {
-    while ((names[first]?.level ?? Infinity) < figures.level - REACH) first++;
+    while ((names[first]?.level ?? Infinity) < figures.level - shift - REACH) first++;
     const isPrice = /[\d.,] ?\d\d/.test(textOf(figures));
     const unpaired = isPrice ? UNPAIRED.price : UNPAIRED.other;
     const next = pairings.map((pairing) => ({ ...pairing, cost: pairing.cost + unpaired }));
     names.slice(first, first + CANDIDATES).forEach(({ boxes }, index) => {
-      const [name, offset] = [first + index, drop(boxes.at(-1)!, figures.boxes[0]!)];
+      const [name, offset] = [first + index, drop(boxes.at(-1)!, figures.boxes[0]!) - shift];
       if (Math.abs(offset) > MOST_OFFSET || clash(boxes, figures.boxes)) return;
       let best: Pairing | undefined;
       for (const previous of pairings.filter((pairing) => pairing.name < name)) {

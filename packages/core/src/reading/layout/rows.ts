@@ -19,7 +19,7 @@ import { isPlaced, upright } from './upright';
 const SAME_ROW = 0.6;
 
 /** Perspective and curl bend the rows. Long boxes show how; a short one's own slope is noise. */
-function smoothSlopes(boxes: readonly Box[], lean: number): Box[] {
+function smoothSlopes(boxes: readonly Box[]): Box[] {
   const sorted = [...boxes].sort((a, b) => a.y - b.y);
   const trust = sorted.map((box) =>
     Math.abs(box.slope) < 0.5 ? Math.min(widthOf(box), 12) ** 3 : 0,
@@ -34,7 +34,7 @@ function smoothSlopes(boxes: readonly Box[], lean: number): Box[] {
       sum += weight * other.slope;
       weights += weight;
     }
-    return { ...box, slope: sum / weights + lean };
+    return { ...box, slope: sum / weights };
   });
 }
 
@@ -76,7 +76,7 @@ const FIGURES = /^[^\d]{0,2}$|^[^\d]{0,4}\d[\d\s.,:$xXoO@*-]*[^\d]{0,3}$/;
 /** Figures nearer the margin than this are quantities and article numbers. */
 const INDENT = 5;
 
-function joinIntoRows(boxes: readonly Box[]): Row[] {
+function joinIntoRows(boxes: readonly Box[], shift: number): Row[] {
   const spine = median(boxes.map(centreOf));
   const inColumn = boxes.map(({ line, left }, at) => {
     const near = boxes.slice(Math.max(0, at - NEIGHBOURS), at + NEIGHBOURS);
@@ -94,7 +94,7 @@ function joinIntoRows(boxes: readonly Box[]): Row[] {
     boxes.filter((_, at) => inColumn[at]),
     spine,
   );
-  const pairs = pairUp(names, column);
+  const pairs = pairUp(names, column, shift);
   const paired = new Set(pairs.values());
   return fromTheTop([...names, ...column.filter((run) => !paired.has(run))]).map((run) =>
     fromTheLeft([...run.boxes, ...(pairs.get(run)?.boxes ?? [])]),
@@ -105,8 +105,8 @@ const rowByItself = (line: RecognizedLine): Row => [
   { line, left: 0, right: 0, y: 0, height: 1, slope: 0 },
 ];
 
-/** Rows in reading order, page after page. `lean` is a slope beyond what the boxes show. */
-export function rowsOf(lines: readonly RecognizedLine[], lean = 0): Row[] {
+/** Rows in reading order, page after page. Prices are sought `shift` rows below their names. */
+export function rowsOf(lines: readonly RecognizedLine[], shift = 0): Row[] {
   const pages = new Map<number, RecognizedLine[]>();
   for (const line of lines.filter(({ text }) => text.trim())) {
     const { page = 1 } = line;
@@ -116,6 +116,6 @@ export function rowsOf(lines: readonly RecognizedLine[], lean = 0): Row[] {
     .sort(([a], [b]) => a - b)
     .flatMap(([, page]) => {
       const boxes = page.every(isPlaced) && upright(page);
-      return boxes ? joinIntoRows(smoothSlopes(boxes, lean)) : page.map(rowByItself);
+      return boxes ? joinIntoRows(smoothSlopes(boxes), shift) : page.map(rowByItself);
     });
 }

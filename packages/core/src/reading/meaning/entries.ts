@@ -39,16 +39,20 @@ const SENTENCE = /[a-z]{4}|[a-z]{2}.* [a-z]{2}.* [a-z]{2}/i;
 /** In heights of text. */
 const COLUMN_WIDTH = 2.5;
 
+/** The row's words make it one of these topics or, with none given, anything but an item. */
+export const says = ({ topic, certainty }: Entry, ...topics: Topic[]): boolean =>
+  certainty >= 0.4 && (topics.length === 0 || topics.includes(topic));
+
 export function textOf(row: Row, others?: OtherReadings): string {
   const text = row.map(({ line }) => (others?.get(line) ?? line.text).trim()).join('  ');
   return mendNumbers(text.slice(-ROW_LENGTH).normalize('NFKC').slice(-ROW_LENGTH));
 }
 
-/** These words are in no item's name. */
-const UNMISTAKABLE: readonly Topic[] = ['tax', 'includedTax', 'subtotal', 'saved'];
-
-function certaintyOf(topic: Topic, { purity }: Wording): number {
-  const least = UNMISTAKABLE.includes(topic) ? 0.7 : 0;
+function certaintyOf(topic: Topic, { purity, phrase }: Wording, text: string): number {
+  const isTax =
+    (topic === 'tax' || topic === 'includedTax') && (phrase.includes('tax') || text.includes('%'));
+  // These words are in no item's name.
+  const least = isTax || topic === 'subtotal' || topic === 'saved' ? 0.7 : 0;
   return topic === 'plain' ? 0 : Math.min(1, Math.max(least, 2 * purity - 0.4));
 }
 
@@ -62,11 +66,11 @@ function entryOf(row: Row, notation: Notation, others: OtherReadings): Entry {
     ...misreadingsOf(text, notation),
     ...figuresIn(other, notation)
       .slice(-1)
-      .map((figure) => ({ ...figure, cost: 0.5 })),
+      .map((figure) => ({ ...figure, cost: SLIGHT_SLIP })),
     ...misreadingsOf(other, notation).map((figure) => ({ ...figure, cost: figure.cost + 0.5 })),
   ];
   const figures = figuresIn(text, notation);
-  const last = figures.at(-1) ?? misreadings.find(({ cost }) => cost === SLIGHT_SLIP);
+  const last = figures.at(-1) ?? misreadings.find(({ cost }) => cost <= SLIGHT_SLIP);
   const isPrice =
     last &&
     (wording.purity > 0.5 || !SENTENCE.test(text.slice(last.end))) &&
@@ -76,7 +80,7 @@ function entryOf(row: Row, notation: Notation, others: OtherReadings): Entry {
     text,
     wording,
     topic,
-    certainty: certaintyOf(topic, wording),
+    certainty: certaintyOf(topic, wording, text),
     figures,
     price: isPrice ? last : undefined,
     misreadings,

@@ -1,7 +1,7 @@
 import type { Minor } from '../../model/types';
 import { multiplierIn, RATE } from '../words/quantity';
-import type { Entry } from './entries';
-import { amountPaidFrom, type PrintedTotals } from './payments';
+import { says, type Entry } from './entries';
+import { amountPaidFrom, type PrintedTotals } from './totals';
 import type { Topic } from './topics';
 
 /** What a row does to the sum. A subtotal and a total check it, and a note leaves it alone. */
@@ -13,6 +13,8 @@ export interface Role {
   amount: Minor;
   /** How surprising the role is: 0 where the row says so, about 6 where it says otherwise. */
   cost: number;
+  /** What it costs besides, each time, to take the row's price for this amount. */
+  slip?: number;
   /** A receipt treats like rows alike, so roles that share a habit pay their cost once. */
   habit?: string;
   /** Its cost before the first item, where that is less. */
@@ -21,7 +23,7 @@ export interface Role {
 
 type Costs = Partial<Record<Act, number>>;
 
-const PLAIN = { item: 0, subtotal: 2, charge: 2.5, total: 4, reduction: 6, note: 6.5 };
+const PLAIN = { item: 0, subtotal: 2, charge: 2.5, total: 4, reduction: 4, note: 6.5 };
 
 const COUNTING: readonly Act[] = ['item', 'reduction', 'charge', 'subtotal', 'total'];
 
@@ -101,7 +103,9 @@ function rolesAt(printed: Minor, entry: Entry): Role[] {
   const size = Math.abs(printed);
   const roles = COUNTING.flatMap((act): Role[] => {
     const cost = costOf(act, entry);
-    const habit = wording.phrase && { habit: `${act} ${wording.phrase}` };
+    const habit = topic !== 'plain' && {
+      habit: `${act} ${act === 'item' ? topic : wording.phrase}`,
+    };
     if (act === 'reduction') {
       const signed =
         printed < 0 && !['tender', 'change', 'total', 'subtotal', 'tax'].includes(topic);
@@ -130,13 +134,17 @@ export function rolesOf(entries: readonly Entry[], at: number, printed: PrintedT
       ({ minor }) => minor !== price?.minor,
     ),
   ];
-  const roles = amounts.flatMap(({ minor, cost }) =>
-    rolesAt(minor, entry).map(({ habit, ...role }) => ({
-      ...role,
-      cost: role.cost + cost + reluctance,
-      ...(habit && cost === 0 && { habit }),
-    })),
-  );
+  const repeatsTotal = says(entry) && at >= printed.firstAt && price?.minor === printed.first;
+  const roles: Role[] = amounts
+    .flatMap(({ minor, cost }) =>
+      rolesAt(minor, entry).map((role) => ({ ...role, slip: cost + reluctance })),
+    )
+    .filter(({ act }) => act !== 'item' || !repeatsTotal);
+  // A card slip has no items: its one line is the amount that the tip is added to.
+  const tipped = entries.slice(at + 1, at + 3).some((next) => next.price && says(next, 'tip'));
+  if (tipped && at === printed.firstAt && at === entries.findIndex((one) => one.price)) {
+    roles.push({ act: 'item', amount: price!.minor, cost: 1 });
+  }
   const paid = amountPaidFrom(entries, at);
   if (paid) roles.push({ act: 'total', amount: paid, cost: 2.5 });
   return roles.length > 0 ? [...roles, note] : [];

@@ -1,6 +1,6 @@
 import type { Minor } from '../../model/types';
 import type { Entry } from './entries';
-import { costOfEnding, printedTotals } from './payments';
+import { costOfEnding, printedTotals } from './totals';
 import { rolesOf, type Role } from './roles';
 
 /** A row's chosen role. `unmet` marks a subtotal or total that the rows above it do not make. */
@@ -32,31 +32,31 @@ interface Path {
 }
 
 /** The costs of giving up. They cap how far-fetched a reading may be for the sake of adding up. */
-const UNMET = { subtotal: 9, total: 11.5 };
-const NO_TOTAL = 13;
+const UNMET = { subtotal: 8, total: 9.5 };
+const NO_TOTAL = 11;
 const TOTAL_ABOVE = 2.5;
 /** Paths kept from row to row. */
 const BEAM = 96;
 const HABIT_COST = 0.05;
 
 /** What it costs for an act to come in each part of a receipt, and the part that it leads to. */
-function placeOf({ act }: Role, { topic }: Entry, part: Part): [cost: number, next: Part] {
+function placeOf({ act }: Role, { topic, price }: Entry, part: Part): [cost: number, next: Part] {
+  // Only under a subtotal is a row with no keyword likely to be a charge or a discount.
+  const unnamed =
+    topic === 'plain' && ['head', 'items'].includes(part) && (price?.minor ?? 0) >= 0 ? 4 : 0;
   switch (act) {
     case 'item':
       return [{ head: 0, items: 0, subtotalled: 3, charges: 4 }[part], 'items'];
     case 'reduction':
-      return part === 'head' ? [2, 'items'] : [0, part];
+      return part === 'head' ? [2 + unnamed, 'items'] : [unnamed, part];
     case 'charge':
-      return [
-        part === 'head' ? Infinity : part === 'items' && topic === 'plain' ? 3 : 0,
-        'charges',
-      ];
+      return [part === 'head' ? Infinity : unnamed, 'charges'];
     case 'subtotal':
       return part === 'charges'
         ? [topic === 'subtotal' ? 1 : 0, part]
         : [part === 'head' ? Infinity : 0, 'subtotalled'];
     case 'total':
-      return [part === 'head' ? 6 : 0, part];
+      return [part === 'head' ? 1 : 0, part];
     default:
       return [0, part];
   }
@@ -81,6 +81,7 @@ function extend(path: Path, entry: Entry, step: Step): Path {
     cost:
       path.cost +
       placeCost +
+      (role.slip ?? 0) +
       Math.min(cost, usual ? HABIT_COST : cost) +
       (isCheck && unmet ? UNMET[act] : 0),
     part,

@@ -16,6 +16,7 @@ const WORD = new RegExp(`[${IDEOGRAPHS}]|[a-z\\u0370-\\u1fff\\uac00-\\ud7af]+`, 
 
 /** A shorter keyword counts only as a whole word, spelled right. */
 const DISTINCT_LENGTH = 5;
+const OFTEN_JOINED = /^(tax|mwst|cash|visa|tend|due|disc)$/;
 
 /** Words without case or accents, and with the characters that recognizers confuse made one. */
 const wordsOf = (text: string): string[] =>
@@ -70,6 +71,7 @@ export function wordingOf(text: string): Wording {
       (keyword) =>
         letters.startsWith(keyword, at) &&
         (keyword.length >= DISTINCT_LENGTH ||
+          OFTEN_JOINED.test(keyword) ||
           (index !== undefined && wordAt.has(at + keyword.length))),
     );
     const [word = '', next = ''] = index === undefined ? [] : words.slice(index, index + 2);

@@ -6,6 +6,8 @@ import { negatedIf } from '../../money/sum';
 export interface Notation {
   printedDecimals: number;
   minorExponent: number;
+  /** Most prices have a dollar sign, so one without may have had it read as a digit. */
+  signed: boolean;
 }
 
 /** A number printed as money, and where it stands in its row's text. */
@@ -17,7 +19,7 @@ export interface Figure {
 
 const NUMBER = /[.,]?\d+(?:[.,']\d+)*/g;
 const MEASURE = /^ ?(%|(kg|lbs?|[1i]b|oz|ml|cl|ltr?|gal|[ap]m)\b)|^[/:-]\d/i;
-const MINUS_BEFORE = /(^|[^-\d])- ?([$€£¥]|R[Mp]\.?)? ?$/;
+const MINUS_BEFORE = /(^|[^-\d])- ?(([$€£¥]|R[Mp]\.?) ?)?$|(^| {2})- {2}$/;
 const MINUS_AFTER = /^ ?€?-(?![-\d]| ?[a-z]{3})|^ ?CR\b/i;
 const LOOKS_LIKE: Record<string, string> = {
   O: '0',
@@ -33,6 +35,8 @@ const LOOKS_LIKE: Record<string, string> = {
 export const mendNumbers = (text: string): string =>
   text
     .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/[‘’′`´]/g, "'")
+    .replace(/(^|[ -])S(?=\d+[.,]?\d\d?\b)/g, '$1$$')
     .replace(/(\d) ?[·。、] ?(?=\d)/g, '$1.')
     .replace(/(\d) ?([.,])[.,]? {0,2}(?=\d{2,3}(?![.,]?\d))/g, '$1$2')
     .replace(/\b[\dOolI]{1,4}[.,][\dOoCDQlI]{2,3}\b/g, (number) =>
@@ -66,7 +70,7 @@ export function figuresIn(text: string, notation: Notation): Figure[] {
     const end = index + match.length;
     const start = end - number.length;
     const [before, after] = [text.slice(Math.max(0, start - 7), start), text.slice(end, end + 7)];
-    if (minor === null || MEASURE.test(after) || /(\d[/:]|#)$/.test(before)) return [];
+    if (minor === null || MEASURE.test(after) || /((^|[^a-z])\d[/:]|#)$/i.test(before)) return [];
     const negative = MINUS_BEFORE.test(before) || MINUS_AFTER.test(after);
     return [{ minor: negatedIf(negative, minor), start, end }];
   });
@@ -77,9 +81,12 @@ export function notationOf(texts: readonly string[], minorExponent: number): Not
   const two = rowsEndingIn(/(^|[^\d.:])(\d+[.,]\d{3}|\d*)[.,]\d\d\D{0,5}$/);
   const three = rowsEndingIn(/\d[.,]\d{3}\D{0,3}$/);
   const whole = rowsEndingIn(/( {2}|[¥$€£])[1-9]\d{1,5}\D{0,2}$/);
-  if (minorExponent === 3 && three > two) return { printedDecimals: 3, minorExponent };
   const hasCents = minorExponent >= 2 && two > three / 2 + whole / 4;
-  return { printedDecimals: hasCents ? 2 : 0, minorExponent };
+  return {
+    printedDecimals: minorExponent === 3 && three > two ? 3 : hasCents ? 2 : 0,
+    minorExponent,
+    signed: rowsEndingIn(/\$\d+[.,]\d\d\D{0,5}$/) >= two / 2,
+  };
 }
 
 /** Without decimals, only its grouping, its sign or its place tells a price from other numbers. */
@@ -108,9 +115,8 @@ const SLIPS_WITH_CENTS: readonly Slip[] = [
   [/((?:^|[ $])\d{0,3})(\d\d ?\D?)$/, '$1.$2', 1.5],
   // A whole price among prices with decimals.
   [/((?:^| {2}|[$€£])\d{1,4})( ?\D?)$/, '$1.00$2', 3],
-  // A currency sign read as a first digit.
-  [/(^| )[1-35-9](\d+[.,]\d\d\D{0,3})$/, '$1$2', 3.5],
 ];
+const SIGN_AS_DIGIT: Slip = [/(^| )[3589](\d+[.,]\d\d\D{0,3})$/, '$1$2', 1];
 const SLIPS: readonly Slip[] = [
   // Thousands set off by a space.
   [/(\d) (\d{3}(?:[.,]\d\d)?\D{0,4})$/, '$1$2', 0.5],
@@ -118,10 +124,11 @@ const SLIPS: readonly Slip[] = [
 
 /** What else the end of a row may have said. Only arithmetic can make one of these count. */
 export const misreadingsOf = (text: string, notation: Notation) =>
-  [...(notation.printedDecimals === 2 ? SLIPS_WITH_CENTS : []), ...SLIPS].flatMap(
-    ([garbled, repaired, cost]) => {
-      const figure =
-        garbled.test(text) && figuresIn(text.replace(garbled, repaired), notation).pop();
-      return figure ? [{ ...figure, cost }] : [];
-    },
-  );
+  [
+    ...(notation.printedDecimals === 2 ? SLIPS_WITH_CENTS : []),
+    ...(notation.signed ? [SIGN_AS_DIGIT] : []),
+    ...SLIPS,
+  ].flatMap(([garbled, repaired, cost]) => {
+    const figure = garbled.test(text) && figuresIn(text.replace(garbled, repaired), notation).pop();
+    return figure ? [{ ...figure, cost }] : [];
+  });
