@@ -1,0 +1,47 @@
+import { expect, it } from 'vitest';
+import { fixedRecognizer } from '../../../../test/support/fixed-recognizer';
+import { ledger, receipt } from '../../../../test/support/ledgers';
+import { testSession } from '../../../../test/support/services';
+import { sourceOf } from '../../../../test/support/sources';
+import { readReceipt } from './reading-actions';
+
+const unread = receipt({ id: 'r1', ...sourceOf('r1'), printedTotalMinor: null });
+const trip = ledger([unread]);
+
+async function readWith(recognizer) {
+  const phone = await testSession([trip], { recognizer });
+  const progress = [];
+  phone.store.subscribe(({ readings }) => progress.push(readings.r1?.progress));
+  const address = { settlementId: trip.settlement.id, receiptId: 'r1' };
+  const error = await readReceipt(phone, address).catch(({ message }) => message);
+  const { receipts } = await phone.repository.loadLedger(trip.settlement.id);
+  return { stored: receipts[0], progress, error };
+}
+
+it('shows progress, and then saves what it read', async () => {
+  const { stored, progress } = await readWith(fixedRecognizer());
+  expect([progress[0], ...progress.slice(-2)]).toEqual([0, 1, undefined]);
+  expect(stored).toMatchObject({
+    printedTotalMinor: 1101,
+    lines: [{ description: 'Soup' }, { description: 'Salad' }],
+    adjustments: [{ kind: 'tax', value: 101 }],
+  });
+});
+
+it.for([
+  ['finds nothing', fixedRecognizer([])],
+  ['throws', { recognize: () => Promise.reject(new Error('Out of memory')) }],
+])('leaves the receipt empty, but tried, if recognition %s', async ([, recognizer]) => {
+  expect(await readWith(recognizer)).toMatchObject({
+    stored: { ...unread, ocrText: '' },
+    error: undefined,
+  });
+});
+
+it('names the limit, and changes nothing, if it read more than a receipt can hold', async () => {
+  const rows = Array.from({ length: 2001 }, () => ({ text: 'Soup 1.25', confidence: 1 }));
+  expect(await readWith({ recognize: async () => ({ text: '', lines: rows }) })).toMatchObject({
+    stored: unread,
+    error: 'A receipt can have 2000 lines at most.',
+  });
+});
