@@ -16,7 +16,7 @@ interface Props {
 export function PersonChoice({ label, people, selectedId, onSelect }: Props) {
   const wraps = people.length <= MOST_TO_WRAP;
   const chips = (
-    <Row role="radiogroup" aria-label={label} wrap={wraps} style={{ gap: 6 }}>
+    <Row role="radiogroup" aria-label={label} wrap={wraps} style={{ rowGap: 6, columnGap: 6 }}>
       {people.map((person) => (
         <Chip
           key={person.id}

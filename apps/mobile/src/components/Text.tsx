@@ -10,7 +10,9 @@ interface Props extends TextProps {
 }
 
 const variants = StyleSheet.create(typeScale);
-const styles = StyleSheet.create({ base: { fontVariant: ['tabular-nums'], flexShrink: 1 } });
+const styles = StyleSheet.create({
+  base: { fontVariant: ['tabular-nums'], flexShrink: 1, minWidth: 0 },
+});
 
 export function Text(props: Props) {
   const { variant = 'body', color = 'text', align = 'left', heading, style, ...rest } = props;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, Switch, View } from 'react-native';
+import { Pressable, StyleSheet, Switch, useWindowDimensions, View } from 'react-native';
 import { radius, space, themedStyles, useColors } from '@/theme';
 import { Icon } from './Icon';
 import { Column, Row } from './layout';
@@ -21,7 +21,8 @@ interface ToggleProps extends RowProps {
 const ROOM_FOR_BOX = 120;
 
 /** A long label sends what stands beside it to the next line, rather than be squeezed. */
-const roomFor = (label: string) => Math.min(label.length * 9, 130);
+const useRoomFor = (label: string, beside = 0) =>
+  (Math.min(label.length * 9, 130) + beside) * useWindowDimensions().fontScale;
 
 function RowContent({ label, detail, leading, trailing }: RowProps) {
   const styles = useStyles();
@@ -29,7 +30,7 @@ function RowContent({ label, detail, leading, trailing }: RowProps) {
     <>
       {leading}
       <Row fill wrap style={styles.content}>
-        <Column style={[styles.words, { flexBasis: roomFor(label) }]}>
+        <Column style={[styles.words, { flexBasis: useRoomFor(label) }]}>
           <Text>{label}</Text>
           {!!detail && (
             <Text variant="detail" color="muted">
@@ -75,7 +76,7 @@ export function CheckRow({ value, onChange, role = 'checkbox', control, ...conte
         role={role}
         aria-checked={value}
         onPress={() => onChange(!value)}
-        style={[styles.row, styles.words, { flexBasis: roomFor(content.label) + ROOM_FOR_BOX }]}
+        style={[styles.row, styles.words, { flexBasis: useRoomFor(content.label, ROOM_FOR_BOX) }]}
       >
         <View style={[styles.box, role === 'radio' && styles.round, value && styles.ticked]}>
           {value && <Icon name="check" size={15} color="onAccent" />}

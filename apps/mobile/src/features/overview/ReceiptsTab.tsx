@@ -20,7 +20,7 @@ function TotalSpent({ ledger }: { ledger: Ledger }) {
   const { size: card, onLayout } = useSize();
   const width = card?.width ?? NARROW_CARD;
   const total = useFormat(ledger.settlement)(totalSpent(ledger));
-  const variant = (['display', 'figure', 'title'] as const).find(
+  const variant = (['display', 'figure', 'title', 'heading'] as const).find(
     (size) =>
       total.length * FIGURE_WIDTH_EM * typeScale[size].fontSize * fontScale < width - HERO_MARGINS,
   );
@@ -30,7 +30,7 @@ function TotalSpent({ ledger }: { ledger: Ledger }) {
   return (
     <Column onLayout={onLayout} style={{ paddingVertical: space.sm }}>
       <HeroCard label="Total spent">
-        <Text variant={variant ?? 'heading'} color="onHero">
+        <Text variant={variant ?? 'strong'} color="onHero">
           {total}{' '}
           <Text variant="strong" color="onHeroMuted" style={{ letterSpacing: 0 }}>
             {ledger.settlement.currencyCode}

@@ -32,7 +32,7 @@ function Swatch({ brush, choice, name, detail, tint }: SwatchProps) {
         color="onAccent"
         numberOfLines={1}
         align="center"
-        style={!active && { color: tint }}
+        style={[styles.name, !active && { color: tint }]}
       >
         {name}
       </Text>
@@ -114,11 +114,11 @@ const styles = StyleSheet.create({
   bar: { marginTop: -space.xs },
   bleed: { marginHorizontal: -space.lg },
   strip: { paddingHorizontal: space.lg },
-  swatches: { gap: 6 },
+  swatches: { columnGap: 6 },
+  name: { maxWidth: 132, alignSelf: 'center' },
   swatch: {
     justifyContent: 'center',
     minWidth: 56,
-    maxWidth: 150,
     paddingHorizontal: space.sm,
     borderRadius: radius.md,
     borderWidth: 1.5,

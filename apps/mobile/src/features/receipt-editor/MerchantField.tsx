@@ -1,5 +1,5 @@
 import { attempt, limitedText, LIMITS, setMerchant } from '@tallyslip/core';
-import { TextInput } from 'react-native';
+import { TextInput, useWindowDimensions } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/layout';
 import { FieldError } from '@/components/TextField';
@@ -13,6 +13,8 @@ const errorIn = (text: string) =>
 /** The editor's title is the merchant, typed in place, which leaves more room for the lines. */
 export function MerchantField({ scope: { receipt, change } }: Scoped) {
   const styles = useStyles();
+  // A full-size target that takes no more room than a plain title.
+  const overhang = Math.max(0, TOUCH_TARGET - lineHeight * useWindowDimensions().fontScale) / 2;
   const { error, ...field } = useLiveField({
     stored: receipt.merchant,
     errorIn,
@@ -20,7 +22,7 @@ export function MerchantField({ scope: { receipt, change } }: Scoped) {
   });
   return (
     <>
-      <Row style={styles.row}>
+      <Row style={{ marginVertical: -overhang }}>
         <Icon name="edit-2" size={14} />
         <TextInput
           aria-label="Merchant"
@@ -42,8 +44,6 @@ export function MerchantField({ scope: { receipt, change } }: Scoped) {
 const { lineHeight, ...headingFont } = typeScale.heading;
 
 const useStyles = themedStyles((colors) => ({
-  // A full-size target that takes the room of a plain title.
-  row: { marginVertical: (lineHeight - TOUCH_TARGET) / 2 },
   input: {
     ...headingFont,
     flex: 1,

@@ -1,6 +1,6 @@
 import { attempt, parseWeight, type Person, type Split } from '@tallyslip/core';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { IconButton } from '@/components/Button';
 import { Row } from '@/components/layout';
@@ -11,6 +11,12 @@ import { NumberField } from '@/components/TextField';
 import { space } from '@/theme';
 import type { Scoped } from '../receipt-scope';
 import { forPeople, parseMagnitude, type TypedShares } from './typed-shares';
+
+/** The width of a field that shows so many figures whole. */
+function useFieldWidth() {
+  const { fontScale } = useWindowDimensions();
+  return (figures: number) => Math.min(32 + 10 * figures * fontScale, 200 * fontScale);
+}
 
 interface SplitProps extends Scoped {
   /** Undefined while the form cannot be worked out. */
@@ -66,10 +72,11 @@ export function AmountChecklist({
   typed,
   onChange,
 }: Omit<ChoiceProps, 'split' | 'control'>) {
+  const widthFor = useFieldWidth();
   const amountField = ({ id, name }: Person) => {
     const text = typed[id] ?? '';
     return (
-      <View style={[styles.amount, text.length > 9 && styles.longAmount]}>
+      <View style={[styles.amount, { width: widthFor(Math.max(text.length, 9)) }]}>
         <NumberField
           hideLabel
           label={`Amount for ${name}`}
@@ -106,7 +113,7 @@ export function WeightStepper({
         disabled={weight <= 1}
         onPress={() => onChange(String(weight - 1))}
       />
-      <View style={{ width: 44 + 10 * Math.min(value.length, 12) }}>
+      <View style={{ width: useFieldWidth()(Math.max(value.length, 2)) }}>
         <NumberField
           hideLabel
           label={`Weight for ${name}`}
@@ -127,9 +134,8 @@ export function WeightStepper({
 }
 
 const styles = StyleSheet.create({
-  amount: { width: 124, paddingVertical: space.xs },
-  longAmount: { width: 200 },
+  amount: { maxWidth: '100%', paddingVertical: space.xs },
   right: { textAlign: 'right' },
   centre: { textAlign: 'center' },
-  stepper: { gap: 0, paddingVertical: space.xs },
+  stepper: { columnGap: 0, paddingVertical: space.xs },
 });
