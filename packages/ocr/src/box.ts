@@ -46,6 +46,14 @@ export function boxAround(points: readonly Point[], angle: number): Box {
   return { ...box, ...pointOf(box, (left + right) / 2, (top + bottom) / 2) };
 }
 
+export function contains(box: Box, point: Point): boolean {
+  const [cos, sin] = [Math.cos(box.angle), Math.sin(box.angle)];
+  const [x, y] = [point.x - box.x, point.y - box.y];
+  return (
+    Math.abs(x * cos + y * sin) < box.width / 2 && Math.abs(y * cos - x * sin) < box.height / 2
+  );
+}
+
 export const upsideDown = (box: Box): Box => ({ ...box, angle: box.angle + Math.PI });
 
 export function cropOf(box: Box, { width, height }: Size): Crop {

@@ -1,3 +1,4 @@
+import { sumOf } from '@tallyslip/core';
 import type { RecognizedLine } from '@tallyslip/core/reading';
 import type { Steps } from './engine';
 
@@ -5,7 +6,7 @@ export type Text = Pick<RecognizedLine, 'text' | 'confidence'>;
 
 const BLANK = 0;
 /** The weights learned mostly from Chinese, and so rate a space between words too low. */
-const LIKELY_SPACE = 0.1;
+const LIKELY_SPACE = 0.06;
 
 /** The character of each class: a blank, the alphabet's lines, then a space. */
 export const charactersOf = (alphabet: string): string[] => [
@@ -16,17 +17,20 @@ export const charactersOf = (alphabet: string): string[] => [
 
 /** Collapses CTC steps into text. Its confidence is the mean score of its characters. */
 export function decode({ classes, scores, spaces }: Steps, characters: readonly string[]): Text {
-  let [text, count, sum, space] = ['', 0, 0, 0];
+  const best: number[] = [];
+  let text = '';
+  let space = 0;
   classes.forEach((found, step) => {
     if (found === BLANK || found === characters.length - 1) {
       space = Math.max(space, spaces[step]!);
-    } else if (found !== classes[step - 1]) {
-      if (count > 0 && space >= LIKELY_SPACE) text += ' ';
+    } else if (found === classes[step - 1]) {
+      best.push(Math.max(best.pop()!, scores[step]!));
+    } else {
+      if (text && space >= LIKELY_SPACE) text += ' ';
       text += characters[found];
-      count += 1;
-      sum += scores[step]!;
+      best.push(scores[step]!);
       space = 0;
     }
   });
-  return { text, confidence: count > 0 ? sum / count : 0 };
+  return { text, confidence: text ? sumOf(best, (score) => score) / best.length : 0 };
 }

@@ -12,15 +12,22 @@ const OVERLAP = CELL;
 
 const inCells = (pixels: number) => Math.max(1, Math.ceil(pixels / CELL)) * CELL;
 
-/** The boxes of text in an area of the sheet, seen at `scale` and in windows from the top down. */
-export async function detectIn(sheet: Sheet, area: Box, scale: number): Promise<Box[]> {
-  const [width, height] = [inCells(area.width * scale), inCells(area.height * scale)];
-  const onSheet = (box: Box): Box => ({
-    ...pointOf(area, (box.x - width / 2) / scale, (box.y - height / 2) / scale),
-    angle: area.angle + box.angle,
-    width: box.width / scale,
-    height: box.height / scale,
-  });
+/**
+ * The boxes of text in an area of the sheet, seen in windows from the top down. A `scaleDown`
+ * larger than `scale` draws the rows apart.
+ */
+export async function detectIn(sheet: Sheet, area: Box, scale: number, scaleDown = scale) {
+  const [width, height] = [inCells(area.width * scale), inCells(area.height * scaleDown)];
+  const onSheet = (box: Box): Box => {
+    const [across, down] = [Math.cos(box.angle) / scale, Math.sin(box.angle) / scaleDown];
+    const lengthening = Math.hypot(across, down);
+    return {
+      ...pointOf(area, (box.x - width / 2) / scale, (box.y - height / 2) / scaleDown),
+      angle: area.angle + Math.atan2(down, across),
+      width: box.width * lengthening,
+      height: box.height / (scale * scaleDown * lengthening),
+    };
+  };
 
   const windowRows = inCells(height / Math.ceil((width * height) / WINDOW_PIXELS));
   const runs: Run[][] = [];

@@ -1,8 +1,7 @@
 import { boxAround, cornersOf, type Box } from './box';
 import { detectIn } from './detect';
 import type { Sheet } from './sheet';
-import { weightedMedian } from './median';
-import { mainAngle } from './text-boxes';
+import { mainAngle, textHeightOf } from './text-boxes';
 
 const SURVEY_PIXELS = 400_000;
 /** However long a receipt is, it is surveyed at least this wide. */
@@ -12,6 +11,7 @@ const MOST_ENLARGEMENT = 3;
 /** In the map's pixels. Below this height rows run together and short texts go missing. */
 const LEAST_TEXT_HEIGHT = 13;
 const GOOD_TEXT_HEIGHT = 20;
+const TALL = 1;
 const MOST_SLANT = Math.PI / 12;
 
 /** The whole sheet. A long one that lies on its side is stood up, since windows go downwards. */
@@ -27,13 +27,6 @@ const scaleTo = (pixels: number, area: Box) => Math.sqrt(pixels / (area.width * 
 const bounded = (scale: number, area: Box) =>
   Math.min(scale, MOST_ENLARGEMENT, scaleTo(MOST_PIXELS, area));
 
-export const textHeightOf = (boxes: readonly Box[]): number | undefined =>
-  weightedMedian(
-    boxes,
-    ({ height }) => height,
-    ({ width, height }) => width / height,
-  );
-
 /**
  * Surveys the sheet cheaply, which is enough for most. Where the text turns out small or turned,
  * looks again at its area alone, straightened and at a size that suits the network.
@@ -42,7 +35,7 @@ export async function findText(sheet: Sheet): Promise<Box[]> {
   const whole = wholeOf(sheet);
   const shortSide = Math.min(whole.width, whole.height);
   const scale = bounded(Math.max(scaleTo(SURVEY_PIXELS, whole), SURVEY_WIDTH / shortSide), whole);
-  const boxes = await detectIn(sheet, whole, scale);
+  const boxes = await detectIn(sheet, whole, scale / TALL, scale * TALL);
   const textHeight = textHeightOf(boxes);
   if (textHeight === undefined) return [];
 
@@ -53,5 +46,6 @@ export async function findText(sheet: Sheet): Promise<Box[]> {
   const text = boxAround(boxes.flatMap(cornersOf), angle);
   const margins = 6 * textHeight;
   const area = { ...text, width: text.width + margins, height: text.height + margins };
-  return detectIn(sheet, area, bounded(GOOD_TEXT_HEIGHT / textHeight, area));
+  const closer = bounded(GOOD_TEXT_HEIGHT / textHeight, area);
+  return detectIn(sheet, area, closer / TALL, closer * TALL);
 }

@@ -10,18 +10,17 @@ import { fromFractions, toFractions } from './box';
 import { charactersOf } from './decode';
 import type { Engine } from './engine';
 import { findText } from './find-text';
-import { readBoxes, rereadBoxes, type Reader } from './read-boxes';
+import { readBoxes, rereadBoxes, type Progress, type Reader } from './read-boxes';
 import { inRows } from './reading-order';
 import { withSheet } from './sheet';
+import { untangled } from './untangle';
 
 const SHEET_PIXELS = 4_000_000;
 /** About the share of a page's time that goes before its first box is read. */
 const FINDING_SHARE = 0.3;
 
-type Progress = (fraction: number) => void;
-
 async function readPage(reader: Reader, page: number, onProgress: Progress) {
-  const boxes = await findText(reader.sheet);
+  const boxes = await untangled(reader.sheet, await findText(reader.sheet));
   onProgress(FINDING_SHARE);
   const texts = await readBoxes(reader, boxes, (fraction) =>
     onProgress(FINDING_SHARE + (1 - FINDING_SHARE) * fraction),

@@ -91,3 +91,11 @@ export function textBoxes(blobs: readonly Blob[]): Box[] {
     return grown(coreOf(blob, guides.length > 0 ? slantAt(core, guides) : main), areaOf(blob));
   });
 }
+
+/** The height of the boxes that hold most of the characters. */
+export const textHeightOf = (boxes: readonly Box[]): number | undefined =>
+  weightedMedian(
+    boxes,
+    ({ height }) => height,
+    ({ width, height }) => width / height,
+  );
