@@ -13,10 +13,13 @@ function parseJson(text: string, { format }: Format): unknown {
   try {
     // Trimming also drops a byte-order mark.
     return JSON.parse(text.trim());
-  } catch {
+  } catch (error) {
     ensure(text.trim(), 'This file is empty.');
     const isOurs = text.trim().startsWith('{') || text.includes(format);
-    ensure(!isOurs, 'This file is cut off or damaged: it is not complete JSON. Use another copy.');
+    ensure(
+      !isOurs,
+      `This file is cut off or damaged. Use another copy. (${(error as Error).message})`,
+    );
     return undefined;
   }
 }

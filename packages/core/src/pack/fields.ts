@@ -6,6 +6,7 @@ import { tidyText } from '../model/text';
 
 export const text = v.string('text');
 export const label = v.pipe(text, v.transform(tidyText));
+export const name = v.pipe(label, v.nonEmpty('filled in'));
 export const flag = v.boolean('true or false');
 export const number = v.custom<number>(Number.isFinite, 'a number');
 

@@ -19,6 +19,7 @@ import {
   integer,
   label,
   list,
+  name,
   number,
   oneOf,
   record,
@@ -128,7 +129,7 @@ const receipt = recordWith(
 const settlement = recordWith(
   {
     id,
-    title: label,
+    title: name,
     ...currency,
     status: oneOf(['draft', 'finalized']),
     createdAt: time,
@@ -147,7 +148,7 @@ const snapshot = record({
 
 const entries = {
   settlement: withOwnExponent(settlement),
-  people: ordered(record({ id, name: label, sortOrder })),
+  people: ordered(record({ id, name, sortOrder })),
   receipts: ordered(receipt),
 };
 

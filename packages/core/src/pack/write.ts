@@ -5,8 +5,8 @@ import { verifiedSnapshot } from '../rules/check-ledger';
 import { PACK_FORMAT } from './document';
 
 /**
- * The only keys that get into a pack, at any depth, in the order in which they are written. So the
- * same data gives the same text, and a new field of the model stays on the phone until it is here.
+ * The only keys that get into a sent pack, at any depth, in their written order. So the same data
+ * gives the same text, and a new field of the model is not sent to anyone until it is listed here.
  */
 const SHARED_KEYS = `
   format version settlement people receipts snapshot
@@ -51,5 +51,7 @@ export function writePack(ledger: Ledger): string {
 }
 
 /** The pack in a backup. Only this one has the recognized text, which can hold card digits. */
-export const writeBackupPack = (ledger: Ledger): string =>
-  JSON.stringify({ ...PACK_FORMAT, ...ledger }, [...SHARED_KEYS, 'ocrText']);
+export function writeBackupPack(ledger: Ledger): string {
+  const receipts = ledger.receipts.map(({ sourcePath, ...receipt }) => receipt);
+  return JSON.stringify({ ...PACK_FORMAT, ...ledger, receipts });
+}

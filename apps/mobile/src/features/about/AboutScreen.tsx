@@ -1,9 +1,9 @@
 import { NOTICE } from '@tallyslip/core/report';
 import { router } from 'expo-router';
-import { Button } from '@/components/Button';
+import { Button, TextButton } from '@/components/Button';
 import { HeroCard } from '@/components/Card';
 import { Icon } from '@/components/Icon';
-import { Row } from '@/components/layout';
+import { Column, Row } from '@/components/layout';
 import { ProgressBar } from '@/components/Progress';
 import { ListRow } from '@/components/rows';
 import { Screen, ScreenScroll } from '@/components/Screen';
@@ -15,19 +15,17 @@ import { useSummaries } from '@/features/settlements/use-summaries';
 import { version } from '../../../package.json';
 import { useDataActions } from './use-data-actions';
 
+/** Cancel sits away from where Back up was, so that a double tap does not land on it. */
 function Working({ label, fraction, cancel }: Progress) {
   return (
     <>
-      <Row spread>
-        <Text variant="control" aria-live="polite">
-          {label}
-        </Text>
-        <Text variant="control" color="muted" aria-hidden>
-          {Math.round(fraction * 100)}%
-        </Text>
+      <Row gap="lg">
+        <Column fill>
+          <ProgressBar label={label} fraction={fraction} />
+        </Column>
+        <TextButton label="Cancel" onPress={cancel} />
       </Row>
-      <ProgressBar label={label} fraction={fraction} />
-      <Button variant="secondary" label="Cancel" onPress={cancel} />
+      <Button busy label={label} onPress={() => {}} />
     </>
   );
 }
@@ -77,7 +75,7 @@ export function AboutScreen() {
           <ListRow
             leading={<Icon name="rotate-ccw" color="accent" />}
             label="Restore"
-            detail="From a backup or a JSON pack. Nothing here is overwritten."
+            detail="From a backup or a JSON pack. What is here is never overwritten."
             onPress={startRestore}
           />
           <ListRow

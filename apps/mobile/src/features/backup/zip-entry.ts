@@ -1,5 +1,6 @@
 import { ensure, UserError } from '@tallyslip/core';
-import { Inflate, ZipPassThrough } from 'fflate';
+import CRC32 from 'crc-32';
+import { Inflate } from 'fflate';
 import type { FileStore } from '@/platform/services';
 import type { Pace } from './pace';
 import { DAMAGED_ZIP, readRange, type ZipEntry } from './zip-directory';
@@ -19,14 +20,14 @@ export async function readEntry(files: FileStore, uri: string, entry: ZipEntry, 
   );
 
   const content = new Uint8Array(size);
-  let filled = 0;
-  // It passes bytes on and keeps their checksum, which fflate offers in no other way.
-  const checksum = new ZipPassThrough('');
-  checksum.ondata = (_, chunk) => {
+  let [filled, crc] = [0, 0];
+  const keep = (chunk: Uint8Array) => {
+    // Throws once the content outgrows its stated size.
     content.set(chunk, filled);
     filled += chunk.length;
+    crc = CRC32.buf(chunk, crc);
   };
-  const sink = method === STORED ? checksum : new Inflate((out, last) => checksum.push(out, last));
+  const sink = method === STORED ? { push: keep } : new Inflate(keep);
 
   const header = await readRange(files, uri, headerOffset, 30);
   let offset = headerOffset + 30 + header.u16(26) + header.u16(28);
@@ -44,6 +45,6 @@ export async function readEntry(files: FileStore, uri: string, entry: ZipEntry, 
     await pace.advance(filled - before);
   } while (offset < end);
 
-  ensure(filled === size && checksum.crc >>> 0 === entry.crc, DAMAGED_ZIP);
+  ensure(filled === size && crc >>> 0 === entry.crc, DAMAGED_ZIP);
   return content;
 }

@@ -1,4 +1,5 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import CRC32 from 'crc-32';
+import { Zip, type ZipInputFile } from 'fflate';
 import type { FileStore } from '@/platform/services';
 import type { Pace } from './pace';
 
@@ -17,12 +18,14 @@ export function zipWriter(files: FileStore, uri: string, pace: Pace) {
 
   return {
     async add(path: string, bytes: Uint8Array) {
-      const entry = new ZipPassThrough(path);
+      // Not fflate's ZipPassThrough, whose checksum takes three times as long on Hermes.
+      const entry: ZipInputFile = { filename: path, size: bytes.length, crc: 0, compression: 0 };
       zip.add(entry);
       let offset = 0;
       do {
         const chunk = bytes.subarray(offset, (offset += CHUNK_BYTES));
-        entry.push(chunk, offset >= bytes.length);
+        entry.crc = CRC32.buf(chunk, entry.crc);
+        entry.ondata?.(null, chunk as Uint8Array<ArrayBuffer>, offset >= bytes.length);
         await flush();
         await pace.advance(chunk.length);
       } while (offset < bytes.length);
