@@ -21,7 +21,8 @@ export const CONVINCING = 2;
 
 /** Where a fold leaves each price beside the wrong name, the column is tried this many rows off. */
 const SHIFTS = [0.6, -0.6, 1.1, -1.1];
-const SHIFT_COST = 1.5;
+const SHIFT_COST = 2.5;
+const MOST_SHIFTED = 7;
 
 function analyseRows(rows: readonly Row[], home: Currency, others: OtherReadings): Analysis {
   const texts = rows.map((row) => textOf(row));
@@ -42,8 +43,9 @@ export function analyse(
   for (const shift of SHIFTS) {
     if (best.cost <= CONVINCING) break;
     const shifted = analyseRows(rowsOf(lines, shift), home, others);
-    const cost = shifted.cost + SHIFT_COST * Math.abs(shift);
-    if (cost < best.cost && addsUp(shifted.steps)) best = { ...shifted, cost };
+    const cost = shifted.cost + SHIFT_COST + Math.abs(shift);
+    if (cost < Math.min(best.cost, MOST_SHIFTED) && addsUp(shifted.steps))
+      best = { ...shifted, cost };
   }
   return best;
 }

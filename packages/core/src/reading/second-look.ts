@@ -45,6 +45,9 @@ function doubtfulBoxes({ row, price, inColumn }: Entry, nearTotal: boolean) {
   return [...new Set([...numeric.slice(-1), ...end, ...labels])];
 }
 
+const merit = ({ text, confidence }: RecognizedLine) =>
+  confidence + Number(/[.,]\d\d/.test(text)) / 2;
+
 /** The regions worth reading again, and how to work their text in. Null where there are none. */
 export function secondLookAt(lines: readonly RecognizedLine[], { entries, steps }: Analysis) {
   const first = steps.find(({ role }) => role.act !== 'note')?.at ?? 0;
@@ -69,7 +72,8 @@ export function secondLookAt(lines: readonly RecognizedLine[], { entries, steps 
     const reread = lines.map((line) => {
       const { text = '', confidence = 0 } = seconds.get(line) ?? {};
       if (!text || text === line.text) return line;
-      const kept = confidence > line.confidence - 0.05 ? { ...line, text, confidence } : line;
+      const kept =
+        merit({ text, confidence }) > merit(line) - 0.05 ? { ...line, text, confidence } : line;
       others.set(kept, kept === line ? text : line.text);
       return kept;
     });

@@ -1,7 +1,7 @@
-import type { Entry } from '../meaning/entries';
+import { says, type Entry } from '../meaning/entries';
 import type { Step } from '../meaning/search';
 import { LETTERS } from '../words/cues';
-import { multiplierIn, RATE, splitCount } from '../words/quantity';
+import { multiplierIn, splitCount } from '../words/quantity';
 
 export interface Name {
   description: string;
@@ -10,7 +10,7 @@ export interface Name {
   at: number;
 }
 
-const UNITS = /\b(x|kg|[l1i]bs?|stk?|pcs?|ea|each|units?|eur|usd|rm|rp|for|sr|zrl?)\b/gi;
+const UNITS = /\b(x|kg|[l1i]bs?|stk?|pcs?|ea|each|units?|eur|usd|rm|rp|for|was|now|sr|zrl?)\b/gi;
 const WORDS = new RegExp(`[${LETTERS}]{2,}`, 'g');
 const EDGES = new RegExp(`^[^\\d${LETTERS}(#]+|[^\\d${LETTERS})%]+$`, 'g');
 
@@ -21,10 +21,14 @@ export function labelOf({ text, figures, price, misreadings }: Entry): string {
     if (figure.end <= end && !text.slice(figure.end, end).replace(UNITS, '').match(WORDS))
       end = figure.start;
   }
-  return (price ? text.slice(0, end) : text)
-    .replace(/\d{6,}\w?|(\d+ ?)?@.*|\b(RM|Rp|EUR|USD|CHF)\W*$/g, ' ')
-    .replace(/\s+/g, ' ')
-    .replace(EDGES, '');
+  return (
+    (price ? text.slice(0, end) : text)
+      .replace(/\d{6,}\w?|(\d+ ?)?@.*|\b(RM|Rp|EUR|USD|CHF)\W*$/g, ' ')
+      // A column of quantities.
+      .replace(/ {2}\d{1,3} ?[xX]?\W*$/, '')
+      .replace(/\s+/g, ' ')
+      .replace(EDGES, '')
+  );
 }
 
 const hasName = (entry: Entry) =>
@@ -40,7 +44,9 @@ export function namesOf(entries: readonly Entry[], steps: readonly Step[]): Name
   };
   const nameRow = (at: number, direction: number) =>
     freeRows(at, direction).find(
-      (row) => entries[row]!.wording.purity < 0.5 && hasName(entries[row]!),
+      (row) =>
+        !says(entries[row]!, 'total', 'subtotal', 'net', 'aside', 'saved') &&
+        hasName(entries[row]!),
     );
 
   const nameless = new Set(steps.map(({ at }) => at).filter((at) => !hasName(entries[at]!)));
@@ -50,9 +56,9 @@ export function namesOf(entries: readonly Entry[], steps: readonly Step[]): Name
 
   return steps.map(({ at, role: { amount } }) => {
     const named = nameless.has(at) ? (nameRow(at, side) ?? nameRow(at, -side) ?? at) : at;
-    const { count, name } = splitCount(labelOf(entries[named]!));
-    const rates = [...freeRows(at, 1), ...freeRows(at, -1)].filter((row) =>
-      RATE.test(entries[row]!.text),
+    const { count, name } = splitCount(labelOf(entries[named]!), amount);
+    const rates = [...freeRows(at, 1), ...freeRows(at, -1)].filter(
+      (row) => entries[row]!.figures.length > 0,
     );
     const multiplier = [at, named, ...rates]
       .map((row) => multiplierIn(entries[row]!.text, entries[row]!.figures, amount))

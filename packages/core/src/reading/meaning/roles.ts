@@ -73,7 +73,8 @@ function noteRole(entries: readonly Entry[], at: number, printed: PrintedTotals)
   const excuses: [applies: boolean, cost: number, habit?: string][] = [
     [true, cost],
     [['tax', 'discount', 'tip'].includes(topic), cost, wording.phrase],
-    [!inColumn, 1.5, 'off the column'],
+    [says(entry, 'total', 'subtotal', 'due'), cost, `sum of ${price!.minor}`],
+    [!inColumn && !says(entry, 'total', 'subtotal'), 1.5, 'off the column'],
     [isRate, inColumn ? 1.5 : 0, 'rate'],
     [/^ ?\)/.test(text.slice(price!.end)), 1.5, 'in brackets'],
     [price!.minor < 0, 3, 'negative'],

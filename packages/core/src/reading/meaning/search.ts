@@ -1,7 +1,7 @@
 import type { Minor } from '../../model/types';
-import type { Entry } from './entries';
+import { says, type Entry } from './entries';
 import { costOfEnding, printedTotals } from './totals';
-import { rolesOf, type Role } from './roles';
+import { rolesOf, type Act, type Role } from './roles';
 
 /** A row's chosen role. `unmet` marks a subtotal or total that the rows above it do not make. */
 export interface Step {
@@ -15,7 +15,7 @@ export interface Solution {
   steps: Step[];
 }
 
-const PARTS = ['head', 'items', 'subtotalled', 'charges'] as const;
+const PARTS = ['head', 'items', 'subtotalled', 'charges', 'paid'] as const;
 type Part = (typeof PARTS)[number];
 
 /** One way to read the rows so far. */
@@ -33,32 +33,45 @@ interface Path {
 
 /** The costs of giving up. They cap how far-fetched a reading may be for the sake of adding up. */
 const UNMET = { subtotal: 8, total: 9.5 };
+const CREDIBLE = 8;
 const NO_TOTAL = 11;
 const TOTAL_ABOVE = 2.5;
 /** Paths kept from row to row. */
 const BEAM = 96;
 const HABIT_COST = 0.05;
 
+const PLACE_COSTS: Record<Act, Partial<Record<Part, number>>> = {
+  item: { subtotalled: 3, charges: 4, paid: 3 },
+  reduction: { head: 2, paid: 3 },
+  charge: { head: Infinity, paid: 3 },
+  subtotal: { head: Infinity, charges: 1 },
+  total: { head: 1 },
+  note: {},
+};
+
 /** What it costs for an act to come in each part of a receipt, and the part that it leads to. */
-function placeOf({ act }: Role, { topic, price }: Entry, part: Part): [cost: number, next: Part] {
+function placeOf({ act }: Role, entry: Entry, part: Part): [cost: number, next: Part] {
+  const cost = PLACE_COSTS[act][part] ?? 0;
   // Only under a subtotal is a row with no keyword likely to be a charge or a discount.
-  const unnamed =
-    topic === 'plain' && ['head', 'items'].includes(part) && (price?.minor ?? 0) >= 0 ? 4 : 0;
+  const isUnnamed = entry.topic === 'plain' && (entry.price?.minor ?? 0) >= 0;
+  const unnamed = isUnnamed && (part === 'head' || part === 'items') ? 4 : 0;
   switch (act) {
     case 'item':
-      return [{ head: 0, items: 0, subtotalled: 3, charges: 4 }[part], 'items'];
+      return [cost, 'items'];
     case 'reduction':
-      return part === 'head' ? [2 + unnamed, 'items'] : [unnamed, part];
+      return [cost + unnamed, part === 'head' ? 'items' : part];
     case 'charge':
-      return [part === 'head' ? Infinity : unnamed, 'charges'];
+      return [(part === 'paid' && entry.topic === 'tip' ? 0 : cost) + unnamed, 'charges'];
     case 'subtotal':
-      return part === 'charges'
-        ? [topic === 'subtotal' ? 1 : 0, part]
-        : [part === 'head' ? Infinity : 0, 'subtotalled'];
-    case 'total':
-      return [part === 'head' ? 1 : 0, part];
+      return [
+        entry.topic === 'subtotal' || part === 'head' ? cost : 0,
+        part === 'items' ? 'subtotalled' : part,
+      ];
     default:
-      return [0, part];
+      return [
+        cost,
+        part !== 'head' && entry.price && says(entry, 'tender', 'change') ? 'paid' : part,
+      ];
   }
 }
 
@@ -122,7 +135,8 @@ export function solve(entries: readonly Entry[]): Solution {
         if (role.act === 'total') {
           if (unmet && entry.certainty < 0.2) continue;
           extended.cost += costOfEnding(entries, at, role.amount);
-          if (extended.cost < best.cost) best = extended;
+          const credible = unmet || extended.cost < leader.cost + CREDIBLE;
+          if (credible && extended.cost < best.cost) best = extended;
         } else {
           const key = extended.sum * PARTS.length + PARTS.indexOf(extended.part);
           if (extended.cost < (next.get(key)?.cost ?? Infinity)) next.set(key, extended);
@@ -134,7 +148,7 @@ export function solve(entries: readonly Entry[]): Solution {
   for (const open of paths) {
     const role: Role = { act: 'total', amount: open.sum, cost: TOTAL_ABOVE };
     const ended =
-      open.sum === printed.first
+      open.sum === printed.first && open.cost + TOTAL_ABOVE < paths[0]!.cost + CREDIBLE
         ? extend(open, entries[printed.firstAt]!, { at: printed.firstAt, role, unmet: false })
         : { ...open, cost: open.cost + NO_TOTAL };
     if (ended.cost < best.cost) best = ended;

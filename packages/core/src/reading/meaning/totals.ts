@@ -25,7 +25,8 @@ function until(entries: readonly Entry[], stops: (entry: Entry) => boolean) {
 export function printedTotals(entries: readonly Entry[]): PrintedTotals {
   const firstAt = entries.findIndex((entry) => sizeOf(entry) && says(entry, 'total', 'due'));
   const sums = entries.filter((entry) => isSum(entry) || isPayment(entry));
-  const largest = sums.reduce((most, entry) => Math.max(most, sizeOf(entry)), 0) || Infinity;
+  const largest =
+    firstAt < 0 ? Infinity : sums.reduce((most, entry) => Math.max(most, sizeOf(entry)), 0);
   return { first: entries[firstAt]?.price?.minor, firstAt, largest };
 }
 
@@ -47,7 +48,9 @@ const cashFor = (size: Minor, rows: readonly Entry[]) =>
     rows
       .slice(at + 1, at + 4)
       .filter((change) => sizeOf(change) === sizeOf(cash) - size)
-      .filter((change) => says(change, 'change') || (!says(change) && !isSum(cash)))
+      .filter(
+        (change) => says(change, 'change') || (!says(change) && (!says(cash) || isPayment(cash))),
+      )
       .flatMap((change) => [sizeOf(cash), sizeOf(change)]),
   );
 
@@ -55,7 +58,8 @@ const cashFor = (size: Minor, rows: readonly Entry[]) =>
 function goesOn(size: Minor, rows: readonly Entry[]): boolean {
   const others = until(rows, (row) => says(row, 'change')).filter((row) => sizeOf(row) !== size);
   const leadsTo = (step: Entry, next: Entry) =>
-    says(step, 'rounding', 'discount', 'saved')
+    says(step, 'rounding', 'discount', 'saved') ||
+    (step.price!.minor < 0 && !says(step, 'tender', 'deposit'))
       ? Math.abs(sizeOf(next) - size) === sizeOf(step)
       : sizeOf(next) - size === sizeOf(step) && !says(step, 'aside');
   return others
@@ -93,6 +97,8 @@ export function costOfEnding(entries: readonly Entry[], at: number, total: Minor
     goesOn(size, foot) ||
     unexplained.some(outdoes) ||
     (!confirmed &&
-      (says(entries[at]!, 'subtotal') || strays.length > 0 || below.slice(0, 5).some(hasMore)));
+      (says(entries[at]!, 'subtotal') ||
+        strays.slice(0, 1).some((row) => sizeOf(row) < size / 3) ||
+        below.slice(0, 5).some(hasMore)));
   return (confirmed ? 0 : 3) + (superseded ? 16 : 0) + Math.min(6, strays.length);
 }

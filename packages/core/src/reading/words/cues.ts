@@ -16,7 +16,7 @@ const WORD = new RegExp(`[${IDEOGRAPHS}]|[a-z\\u0370-\\u1fff\\uac00-\\ud7af]+`, 
 
 /** A shorter keyword counts only as a whole word, spelled right. */
 const DISTINCT_LENGTH = 5;
-const OFTEN_JOINED = /^(tax|mwst|cash|visa|tend|due|disc)$/;
+const OFTEN_JOINED = /^(tax|mwst|cash|visa|tend|due)$/;
 
 /** Words without case or accents, and with the characters that recognizers confuse made one. */
 const wordsOf = (text: string): string[] =>

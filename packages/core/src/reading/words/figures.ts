@@ -18,7 +18,7 @@ export interface Figure {
 }
 
 const NUMBER = /[.,]?\d+(?:[.,']\d+)*/g;
-const MEASURE = /^ ?(%|(kg|lbs?|[1i]b|oz|ml|cl|ltr?|gal|[ap]m)\b)|^[/:-]\d/i;
+const MEASURE = /^ ?(%|(kg|lbs?|[1i]b|oz|ml|cl|ltr?|gal|[ap]m)\b)|^[/:-]\d|^ \d\d?:\d\d/i;
 const MINUS_BEFORE = /(^|[^-\d])- ?(([$€£¥]|R[Mp]\.?) ?)?$|(^| {2})- {2}$/;
 const MINUS_AFTER = /^ ?€?-(?![-\d]| ?[a-z]{3})|^ ?CR\b/i;
 const LOOKS_LIKE: Record<string, string> = {
@@ -65,7 +65,10 @@ function minorOf(number: string, { printedDecimals, minorExponent }: Notation): 
 export function figuresIn(text: string, notation: Notation): Figure[] {
   return [...text.matchAll(NUMBER)].flatMap(({ 0: match, index }) => {
     // The dot of "Rp.5.000" or of a row of leaders is no decimal mark.
-    const number = minorOf(match, notation) === null ? match.replace(/^[.,]/, '') : match;
+    const isStop =
+      minorOf(match, notation) === null ||
+      /[a-z]{2}$/.test(text.slice(Math.max(0, index - 2), index));
+    const number = isStop ? match.replace(/^[.,]/, '') : match;
     const minor = minorOf(number, notation);
     const end = index + match.length;
     const start = end - number.length;
@@ -104,8 +107,8 @@ export const SLIGHT_SLIP = 0.3;
 
 /** How recognizers garble a price at the end of a row, and how far-fetched each repair is. */
 const SLIPS_WITH_CENTS: readonly Slip[] = [
-  // A tax letter, or a currency sign, read as one more digit.
-  [/([.,]\d\d)\d( ?[^\d\s%]?)$/, '$1$2', SLIGHT_SLIP],
+  // A tax code, or a currency sign, read as more digits.
+  [/([.,]\d\d)\d\d?( ?[^\d\s%]?)$/, '$1$2', SLIGHT_SLIP],
   // A last zero left off.
   [/((?:^|[ $])\d{1,3}[.,]\d)( [A-Z])?$/, '$10$2', SLIGHT_SLIP],
   // Two columns run together.
@@ -114,7 +117,7 @@ const SLIPS_WITH_CENTS: readonly Slip[] = [
   [/(\d)[ :;'-]{1,2}(\d\d\D{0,3})$/, '$1.$2', 1],
   [/((?:^|[ $])\d{0,3})(\d\d ?\D?)$/, '$1.$2', 1.5],
   // A whole price among prices with decimals.
-  [/((?:^| {2}|[$€£])\d{1,4})( ?\D?)$/, '$1.00$2', 3],
+  [/((?:^| {2}|[$€£])\d{1,4})( ?[A-Z€]?)$/, '$1.00$2', 3],
 ];
 const SIGN_AS_DIGIT: Slip = [/(^| )[3589](\d+[.,]\d\d\D{0,3})$/, '$1$2', 1];
 const SLIPS: readonly Slip[] = [

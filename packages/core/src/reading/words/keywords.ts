@@ -33,7 +33,7 @@ export const KEYWORDS: Record<string, Partial<Record<Cue, string>>> = {
     tax: 'tax, taxes, tax I, tx, txtl, sales tax, state tax, city tax, local tax, service tax, vat, gst, hst, pst, qst, sst, cgst, sgst',
     included: 'incl, inc, included, includes, including, inclusive, with, after',
     excluded: 'excl, excluded, excluding, exclusive, before, pre tax, net, nett, taxable',
-    fee: 'service, service charge, serv charge, svc, svc chg, srv chg, serv, svr chg, charge, surcharge, fee, delivery, shipping, handling',
+    fee: 'service, service charge, serv charge, svc, svc chg, srv chg, serv, svr chg, charge, surcharge, discretionary, fee, delivery, shipping, handling',
     tip: 'tip, tips, gratuity, grat, auto grat',
     suggestion: 'suggested, suggestion, guide, recommended',
     rounding: 'rounding, round, rounded, round off, rnd, rounding adj, rounding adjustment',
@@ -55,7 +55,7 @@ export const KEYWORDS: Record<string, Partial<Record<Cue, string>>> = {
   german: {
     total:
       'summe, gesamt, gesamtbetrag, gesamtsumme, endbetrag, endsumme, rechnungsbetrag, betrag, brutto',
-    due: 'zu zahlen, zahlbetrag, restbetrag',
+    due: 'zu zahlen, zahlbetrag, saldo, restbetrag',
     subtotal: 'zwischensumme, zw summe, zwischentotal',
     tax: 'mwst, ust, mehrwertsteuer, umsatzsteuer, steuer, kurtaxe',
     included: 'inkl, enthalten, enth, davon',
