@@ -7,7 +7,7 @@ interface OverlayProps {
   title: string;
   /** An alert stands in the middle of the screen, a dialog rises from the bottom. */
   role: 'alertdialog' | 'dialog';
-  onDismiss(): void;
+  onDismiss?: () => void;
   children: ReactNode;
 }
 

@@ -1,27 +1,26 @@
-import { useTransition } from 'react';
 import { createRoot } from 'react-dom/client';
 import { useStore } from 'zustand';
-import { orShowFailure } from '@/state/failures';
+import { describeFailure } from '@/state/failures';
 import { SAMPLES, type Sample } from '../samples/receipts';
 import { services } from '../stand-ins/services';
 import { switches } from '../stand-ins/switches';
+import { Overlay, present } from './overlay';
 import './panel.css';
 import { addSampleTrip } from './sample-trip';
 import { urlOf } from './sample-urls';
 import { Switch } from './switch';
 
-function SampleTripButton() {
-  const [isLoading, startLoading] = useTransition();
-  const load = () =>
-    orShowFailure(services, 'Could not load the sample trip', async () => {
-      await addSampleTrip(services);
-      location.assign('/');
-    });
-  return (
-    <button className="primary" disabled={isLoading} onClick={() => startLoading(load)}>
-      {isLoading ? 'Reading its receipts…' : 'Load a sample trip'}
-    </button>
+// The overlay keeps the app from writing meanwhile, and the reload shows it what was added.
+async function loadSampleTrip() {
+  void present(() => (
+    <Overlay role="alertdialog" title="Loading a sample trip…">
+      <p>Its {SAMPLES.length} receipts are really being read.</p>
+    </Overlay>
+  ));
+  await addSampleTrip(services).catch(async (error) =>
+    services.dialogs.alert('Could not load the whole trip', await describeFailure(services, error)),
   );
+  location.assign('/');
 }
 
 function SampleButton({ sample }: { sample: Sample }) {
@@ -47,7 +46,9 @@ export function showPanel() {
     <aside className="panel" aria-label="Developer panel">
       <h2>Try it here</h2>
       <p>This is the phone app on real SQLite. What you enter stays in this browser.</p>
-      <SampleTripButton />
+      <button className="primary" onClick={loadSampleTrip}>
+        Load a sample trip
+      </button>
       <h3>Sample receipts</h3>
       <p>
         Choose one, and the app’s next Camera, Photos or Files gives it. With none chosen, they ask

@@ -14,12 +14,7 @@ import {
   type ReceiptEdit,
 } from '@tallyslip/core';
 import type { Services } from '@/platform/services';
-import {
-  changeLedger,
-  changeReceipt,
-  createSettlement,
-  storedLedger,
-} from '@/state/ledger-actions';
+import { changeLedger, changeReceipt, createSettlement } from '@/state/ledger-actions';
 import { readReceipt } from '@/state/reading-actions';
 import { openSession } from '@/state/session';
 import { addSource } from '@/state/source-actions';
@@ -55,12 +50,14 @@ const tipAfterPrinting: ReceiptEdit[] = [
 /** Reads the sample receipts and shares them out, through the actions that the screens use. */
 export async function addSampleTrip(services: Services) {
   const session = await openSession(services);
-  const settlementId = await createSettlement(
-    session,
-    { title: 'Weekend by the lake', currencyCode: 'USD' },
-    inSequence(...['Ana', 'Ben', 'Chloe', 'Diego'].map(addPerson)),
+  const settlementId = await createSettlement(session, {
+    title: 'Weekend by the lake',
+    currencyCode: 'USD',
+  });
+  const addPeople = inSequence(...['Ana', 'Ben', 'Chloe', 'Diego'].map(addPerson));
+  const everyone = (await changeLedger(session, settlementId, addPeople)).people.map(
+    ({ id }) => id,
   );
-  const everyone = (await storedLedger(session, settlementId)).people.map(({ id }) => id);
   const [ana, ben, chloe, diego] = everyone as [string, string, string, string];
 
   async function add(sample: Sample, payerId: string, ...changes: (ReceiptEdit | ReceiptEdit[])[]) {

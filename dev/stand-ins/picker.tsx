@@ -5,18 +5,16 @@ import { Switch } from '../page/switch';
 import { copyToCache } from './files';
 import { switches } from './switches';
 
+const chooseFile = async () => (await getDocumentAsync({ base64: false })).assets?.[0]?.uri;
+
 export const picker: Picker = {
   async pick(from) {
     const { cameraDenied, photosDenied, nextSample } = switches.getState();
     if ((from === 'camera' && cameraDenied) || (from === 'photos' && photosDenied)) return 'denied';
 
-    const picked =
-      nextSample && from !== 'backup'
-        ? { uri: nextSample }
-        : ((await getDocumentAsync({ base64: false })).assets?.[0] ?? 'cancelled');
-    if (typeof picked === 'string') return picked;
+    const url = (from !== 'backup' && nextSample) || (await chooseFile());
     switches.setState({ nextSample: null });
-    return { uri: await copyToCache(picked.uri) };
+    return url ? { uri: await copyToCache(url) } : 'cancelled';
   },
 
   recoverPending: async () => null,
