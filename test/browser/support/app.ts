@@ -25,6 +25,55 @@ export class App {
     for (const name of buttons) await this.button(name).click();
   }
 
+  async tick(...checkboxes: Name[]) {
+    for (const name of checkboxes) await this.role('checkbox', name).click();
+  }
+
+  choose = (radio: Name) => this.role('radio', radio).click();
+  showTab = (name: string) => this.role('tab', name).click();
+
+  /** One person's chip in a group of them, such as "Paid by". */
+  person = (group: string, name: string) =>
+    this.role('radiogroup', group).getByRole('radio', { name });
+
+  /** Picks a person or Everyone, then taps lines. */
+  async paint(name: string, ...lines: string[]) {
+    await this.person('Assign to', name).click();
+    await this.tick(...lines.map((line) => new RegExp(line)));
+  }
+
+  /** Taps a sheet's button, and waits until the sheet has closed. */
+  async finish(button: Name = 'Save') {
+    await this.tap(button);
+    await expect(this.page.getByRole('dialog')).toHaveCount(0);
+  }
+
+  reconciliation = () => this.front.getByTestId('reconciliation');
+  plan = () => this.role('list', 'Transfer plan').getByRole('listitem');
+
+  /** The editor's lines from the top, as a screen reader says them: "Soup, Ana and Ben". */
+  async expectLines(...labels: string[]) {
+    // The list reuses its rows, so their order in the page means nothing.
+    const fromTop = () =>
+      this.front
+        .getByTestId('line')
+        .evaluateAll((rows) =>
+          rows
+            .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
+            .map((row) => row.querySelector('[aria-label]')!.ariaLabel),
+        );
+    await expect.poll(fromTop).toEqual(labels);
+  }
+
+  /** The nets on Balances, whose totals row must be net 0. */
+  async expectNets(nets: Record<string, string>) {
+    await this.showTab('Balances');
+    for (const [name, net] of Object.entries(nets)) {
+      await expect(this.front.getByRole('button', { name: `${name} ${net} Paid` })).toBeVisible();
+    }
+    await expect(this.front.getByTestId('balance-totals')).toHaveText(/^Total\s*0(\.0+)?\s*Paid/);
+  }
+
   /** Taps a button of the system's alert. */
   async answer(name: string) {
     await this.alert().getByRole('button', { name, exact: true }).click();

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { expect, type Page } from '@playwright/test';
 import { sourceMimeOf, sourcePathFor, type Ledger, type Receipt } from '@tallyslip/core';
+import type { Recognizer } from '@tallyslip/core/reading';
 import type { Switches } from '../../../dev/stand-ins/switches';
 import { sha256Of } from '../../support/sources';
 
@@ -64,6 +65,42 @@ export class Phone {
     const file = { name, mimeType: '', buffer: Buffer.from(bytes) };
     this.page.once('filechooser', (chooser) => chooser.setFiles(file));
   }
+
+  /** Stands in for real recognition until the next reload. */
+  async willRead(recognizer: Recognizer) {
+    await this.page.exposeFunction('recognizeInTest', recognizer.recognize);
+    await this.page.evaluate(() => {
+      window.tallyslip.services.recognizer = {
+        recognize: (path, { regions } = {}) => window['recognizeInTest'](path, { regions }),
+      };
+    });
+  }
+
+  /** Keeps the next recognition's result from the app, until the function given back is called. */
+  async holdReading() {
+    const release = await this.page.evaluateHandle(() => {
+      const { services } = window.tallyslip;
+      const { recognizer } = services;
+      const [read, released] = [Promise.withResolvers<void>(), Promise.withResolvers<void>()];
+      services.recognizer = {
+        async recognize(path, { onProgress } = {}) {
+          services.recognizer = recognizer;
+          // It is not told of a Cancel, so the app gets a late result and must drop it.
+          const result = await recognizer.recognize(path, { onProgress }).finally(read.resolve);
+          return released.promise.then(() => result);
+        },
+      };
+      return () => read.promise.then(released.resolve);
+    });
+    return () => release.evaluate((call) => call());
+  }
+
+  /** The one settlement's receipts, as stored. */
+  receipts = async () => (await this.ledgers())[0]!.receipts;
+
+  sourceFiles = async () => (await this.files()).filter((path) => path.startsWith('documents/'));
+  exportFiles = async () =>
+    (await this.files()).filter((path) => /^cache.*\.(pdf|csv|json)$/.test(path));
 
   /** What SQLite holds, the most recently edited first. */
   ledgers = () =>
