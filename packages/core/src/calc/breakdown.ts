@@ -1,11 +1,12 @@
 import type { Minor, Person, Receipt } from '../model/types';
 import { negatedIf, sumOf } from '../money/sum';
 import { findProblems, type Problem } from './problems';
-import { ranksOf, splitAdjustment, splitLine, totalsByPerson, type Split } from './split';
+import { ranksOf, splitAdjustment, splitLine, sumLines, totalsByPerson, type Split } from './split';
 
 /** Everything that is worked out for one receipt. Screens and exports read their figures here. */
 export interface Breakdown {
-  lines: Split[];
+  /** Made on first use, by a screen or an export that shows how each line was divided. */
+  readonly lines: Split[];
   adjustments: Split[];
   subtotalMinor: Minor;
   computedTotalMinor: Minor;
@@ -22,34 +23,41 @@ export interface Breakdown {
   counted: boolean;
 }
 
+const size = ({ amountMinor }: { amountMinor: Minor }) => Math.abs(amountMinor);
+
 function computeBreakdown(receipt: Receipt, people: readonly Person[]): Breakdown {
   const ranks = ranksOf(people);
-  const lines = receipt.lines.map((line) => splitLine(line, ranks));
-  const subtotalMinor = sumOf(lines, ({ amountMinor }) => amountMinor);
-  const lineTotals = totalsByPerson(lines);
+  const subtotalMinor = sumOf(receipt.lines, ({ amountMinor }) => amountMinor);
+  const sums = sumLines(receipt.lines, ranks);
   const bases = {
     subtotalMinor,
-    people: [...ranks.keys()]
-      .filter((personId) => lines.length === 0 || lineTotals.has(personId))
-      .map((personId) => ({ personId, weight: lineTotals.get(personId) ?? 0 })),
+    people: Array.from(ranks.keys(), (personId, rank) => ({
+      personId,
+      weight: sums[rank] ?? 0,
+    })).filter((_, rank) => receipt.lines.length === 0 || sums[rank] !== undefined),
   };
+  const owed = new Map<string, Minor>();
+  if (receipt.lines.length > 0)
+    for (const { personId, weight } of bases.people) owed.set(personId, weight);
   const adjustments = receipt.adjustments.map((one) => splitAdjustment(one, bases, ranks));
   const computedTotalMinor = subtotalMinor + sumOf(adjustments, ({ amountMinor }) => amountMinor);
   const printed = receipt.printedTotalMinor;
   const differenceMinor = printed === null ? null : printed - computedTotalMinor;
-  const problems = findProblems(receipt, { lines, adjustments, differenceMinor }, bases);
-  const size = ({ amountMinor }: { amountMinor: Minor }) => Math.abs(amountMinor);
+  const problems = findProblems(receipt, { adjustments, differenceMinor, bases, ranks });
+  let lines: Split[] | undefined;
 
   return {
-    lines,
+    get lines() {
+      return (lines ??= receipt.lines.map((line) => splitLine(line, ranks)));
+    },
     adjustments,
     subtotalMinor,
     computedTotalMinor,
     differenceMinor,
     magnitudeMinor:
-      sumOf(lines, size) +
+      sumOf(receipt.lines, size) +
       sumOf(adjustments, (split) => Math.max(size(split), sumOf(split.shares, size))),
-    owed: totalsByPerson(adjustments, lineTotals),
+    owed: totalsByPerson(adjustments, owed),
     paid: new Map(
       receipt.payments.map(({ personId, amountMinor }) => [
         personId,

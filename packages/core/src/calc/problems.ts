@@ -1,7 +1,7 @@
 import { countOf } from '../model/text';
 import type { Minor, Receipt } from '../model/types';
 import { negatedIf, sumOf } from '../money/sum';
-import { unallocated, wouldExplode, type Bases, type Split } from './split';
+import { splitLine, unallocated, wouldExplode, type Bases, type Ranks, type Split } from './split';
 
 /** `shortMinor` is positive when something falls short, and negative when it is over. */
 export type Problem =
@@ -13,14 +13,15 @@ export type Problem =
   | { kind: 'unconverted'; currencyCode: string };
 
 interface Figures {
-  lines: Split[];
+  bases: Bases;
+  ranks: Ranks;
   adjustments: Split[];
   differenceMinor: Minor | null;
 }
 
-export function findProblems(receipt: Receipt, figures: Figures, bases: Bases): Problem[] {
-  const { printedTotalMinor: total, payments, foreign } = receipt;
-  const { lines, adjustments, differenceMinor } = figures;
+export function findProblems(receipt: Receipt, figures: Figures): Problem[] {
+  const { printedTotalMinor: total, payments, foreign, lines } = receipt;
+  const { adjustments, differenceMinor, bases, ranks } = figures;
   const problems: Problem[] = [];
 
   if (differenceMinor === null) problems.push({ kind: 'noTotal' });
@@ -32,8 +33,11 @@ export function findProblems(receipt: Receipt, figures: Figures, bases: Bases): 
   const count = lines.length - assigned.length;
   if (count > 0) problems.push({ kind: 'unassigned', count });
 
+  const custom = assigned
+    .filter(({ splitMode }) => splitMode === 'customAmount')
+    .map((line) => splitLine(line, ranks));
   // Adjustments hang on who has the lines, so they are judged once every line has someone.
-  for (const split of count > 0 ? assigned : [...lines, ...adjustments]) {
+  for (const split of count > 0 ? custom : [...custom, ...adjustments]) {
     const shortMinor = negatedIf(split.amountMinor < 0, unallocated(split));
     if (split.method === 'proportional' && wouldExplode(split.amountMinor, bases)) {
       problems.push({ kind: 'unstable', split });

@@ -26,8 +26,13 @@ export interface Split {
 /** Each person's place in the order that settles ties. Its keys are in that order. */
 export type Ranks = ReadonlyMap<string, number>;
 
-export const ranksOf = (people: readonly Person[]): Ranks =>
-  new Map(inOrder(people).map(({ id }, rank) => [id, rank]));
+const knownRanks = new WeakMap<readonly Person[], Ranks>();
+
+export function ranksOf(people: readonly Person[]): Ranks {
+  const ranks = knownRanks.get(people) ?? new Map(inOrder(people).map(({ id }, at) => [id, at]));
+  knownRanks.set(people, ranks);
+  return ranks;
+}
 
 export function byRank<T extends { personId: string }>(items: readonly T[], ranks: Ranks): T[] {
   return [...items].sort((a, b) => ranks.get(a.personId)! - ranks.get(b.personId)!);
@@ -35,9 +40,11 @@ export function byRank<T extends { personId: string }>(items: readonly T[], rank
 
 type Claim = { personId: string; weight?: number; amountMinor?: Minor };
 
+const weightOf = ({ weight = 1 }: Claim) => weight;
+
 function weighted(amount: Minor, claims: readonly Claim[]): Share[] {
   if (claims.length === 0) return [];
-  const weights = claims.map(({ weight }) => weight ?? 1);
+  const weights = claims.map(weightOf);
   return allocate(amount, weights).map(({ amountMinor, leftover }, index) => ({
     personId: claims[index]!.personId,
     amountMinor,
@@ -63,6 +70,21 @@ export function splitLine(line: Line, ranks: Ranks): Split {
   const shares = method === 'custom' ? asEntered(claims, false) : weighted(amountMinor, claims);
   const totalWeight = sumOf(shares, ({ weight }) => weight);
   return { id, kind: 'line', name: lineName(line), amountMinor, method, totalWeight, shares };
+}
+
+/** Each person's sum of line shares, at their rank. It builds no `Split`, which balances never read. */
+export function sumLines(lines: readonly Line[], ranks: Ranks): (Minor | undefined)[] {
+  const sums = new Array<Minor | undefined>(ranks.size);
+  for (const { amountMinor, splitMode, shares } of lines) {
+    if (shares.length === 0) continue;
+    const places = shares.map(({ personId }) => ranks.get(personId)!);
+    const portions =
+      splitMode === 'customAmount' ? shares : allocate(amountMinor, shares.map(weightOf), places);
+    places.forEach((place, at) => {
+      sums[place] = (sums[place] ?? 0) + (portions[at]!.amountMinor ?? 0);
+    });
+  }
+  return sums;
 }
 
 export const reduces = (kind: AdjustmentKind): boolean => kind === 'discount' || kind === 'refund';
