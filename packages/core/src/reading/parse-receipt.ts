@@ -1,12 +1,14 @@
 import type { Currency } from '../model/types';
 import { billOf } from './details/bill';
-import { foreignCurrencyOf } from './details/currency';
+import { foreignCurrencyOf, setConversionsAside } from './details/currency';
 import { dateOf } from './details/date';
 import { merchantOf } from './details/merchant';
 import type { Row } from './layout/box';
 import { rowsOf } from './layout/rows';
-import { addsUp, doubtfulRows } from './meaning/doubts';
-import { entriesOf, textOf, type Entry, type OtherReadings } from './meaning/entries';
+import { doubtfulRows } from './meaning/doubts';
+import { entriesOf } from './meaning/entries';
+import { textOf, type Entry, type OtherReadings } from './meaning/entry';
+import { addsUp } from './meaning/path';
 import { solve, type Solution } from './meaning/search';
 import type { Reading, ReadingContext, Recognition, RecognizedLine } from './types';
 import { notationOf } from './words/figures';
@@ -17,7 +19,7 @@ export interface Analysis extends Solution {
 }
 
 /** A reading that costs no more than this needs no second opinion. */
-export const CONVINCING = 2;
+export const CONVINCING = 4;
 
 /** Where a fold leaves each price beside the wrong name, the column is tried this many rows off. */
 const SHIFTS = [0.6, -0.6, 1.1, -1.1];
@@ -30,7 +32,7 @@ function analyseRows(rows: readonly Row[], home: Currency, others: OtherReadings
     entriesOf(rows, notationOf(texts, minorExponent), others);
   const asHome = entriesIn(home);
   const foreign = foreignCurrencyOf(asHome, home);
-  const entries = foreign ? entriesIn(foreign) : asHome;
+  const entries = setConversionsAside(foreign ? entriesIn(foreign) : asHome, foreign ?? home);
   return { entries, foreign, ...solve(entries) };
 }
 

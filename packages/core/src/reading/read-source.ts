@@ -23,10 +23,13 @@ export async function readSource(
   let analysis = analyse(lines, context.currency);
   const look = analysis.cost > CONVINCING && secondLookAt(lines, analysis);
   if (look) {
-    const again = await recognizer.recognize(path, {
-      ...stage(FIRST_LOOK, 1),
-      regions: look.regions,
-    });
+    const again = await recognizer
+      .recognize(path, { ...stage(FIRST_LOOK, 1), regions: look.regions })
+      .catch((error: unknown) => {
+        if (signal?.aborted) throw error;
+        // The first look is still worth having.
+        return { lines: [] };
+      });
     const merged = look.merge(again.lines);
     analysis = analyse(merged.lines, context.currency, merged.others);
   }

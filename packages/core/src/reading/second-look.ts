@@ -1,8 +1,8 @@
 import type { Corners } from '../model/types';
 import { clash, levelAt } from './layout/box';
 import { across, down, isPlaced } from './layout/upright';
-import { addsUp } from './meaning/doubts';
-import type { Entry } from './meaning/entries';
+import { addsUp } from './meaning/path';
+import type { Entry } from './meaning/entry';
 import type { Analysis } from './parse-receipt';
 import type { RecognizedLine, Region } from './types';
 

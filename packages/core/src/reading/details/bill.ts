@@ -1,11 +1,11 @@
 import { LIMITS } from '../../model/limits';
 import type { AdjustmentKind } from '../../model/types';
 import { regionAround } from '../layout/region';
-import type { Entry } from '../meaning/entries';
-import type { Step } from '../meaning/search';
+import type { Entry } from '../meaning/entry';
+import type { Step } from '../meaning/path';
 import type { ReadAdjustment, Reading, ReadLine } from '../types';
 import { labelOf, namesOf } from './names';
-import { itemReducedBy, type Item } from './ties';
+import { itemReducedBy, itemWithDeposit, type Item } from './ties';
 
 function kindOf({ topic }: Entry, { role: { act, amount } }: Step): AdjustmentKind {
   if (amount > 0)
@@ -42,10 +42,11 @@ export function billOf(
     const entry = entries[step.at]!;
     const { at: namedAt, ...name } = names[index]!;
     const listed = step.at < endOfItems;
+    const place = !listed ? 'below' : amongItems ? 'among' : 'last';
     const followed =
       act === 'item'
-        ? entry.topic === 'deposit' && items.at(-1)
-        : act === 'reduction' && listed && itemReducedBy(entry, -amountMinor, items, amongItems);
+        ? itemWithDeposit(entry, amountMinor, items)
+        : act === 'reduction' && itemReducedBy(entry, -amountMinor, items, place);
     const returned = ['bottleReturn', 'deposit', ...(listed ? ['plain', 'void'] : [])].includes(
       entry.topic,
     );
@@ -55,7 +56,13 @@ export function billOf(
     }
     if (followed) followed.leftMinor += Math.min(0, amountMinor);
     else if (act === 'item')
-      items.push({ entry, ...name, amountMinor, leftMinor: amountMinor, index: lines.length });
+      items.push({
+        ...name,
+        margin: entries[namedAt]!.row[0]!.left,
+        amountMinor,
+        leftMinor: amountMinor,
+        index: lines.length,
+      });
     const boxes = [...entry.row, ...entries[namedAt]!.row].map(({ line }) => line);
     lines.push({
       ...name,

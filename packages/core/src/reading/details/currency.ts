@@ -1,6 +1,7 @@
 import type { Currency } from '../../model/types';
-import { CURRENCIES, currencyOf } from '../../money/currencies';
-import type { Entry } from '../meaning/entries';
+import { CURRENCIES, currencyOf, findCurrency } from '../../money/currencies';
+import { asAside } from '../meaning/entries';
+import { says, type Entry } from '../meaning/entry';
 
 /** Signs that name one currency. $, ¥, kr and Rs are shared, and name none. */
 const SIGNS: Record<string, string> = {
@@ -41,47 +42,58 @@ const ALSO_WORDS =
   /^(ALL|AMD|BAM|BOB|BHD|COP|CUP|DOP|GEL|KGS|MAD|MOP|PEN|RON|RUB|SOS|SVC|TOP|TRY)$/;
 const MARK = /[A-Z]{1,2}\$|[A-Za-złč]+|[^\w\s]/g;
 
-const isTotal = ({ topic, text }: Entry) =>
-  (topic === 'total' || topic === 'due') && /\d/.test(text);
+const KANA = /[\u3040-\u30ff]|消[費费]税|[領领][収收]/;
 
-/** The currencies that a row names beside a number, or alone, as a column's heading. */
-function namedIn({ text }: Entry): string[] {
+const isTotal = (entry: Entry) => says(entry, 'total', 'due') && /\d/.test(entry.text);
+
+/** The currencies that a row names beside a price, or alone, as a column's heading. */
+function namedIn(entry: Entry): string[] {
+  const { text, price } = entry;
+  if (!price && !isTotal(entry)) return CODE_OF.has(text) ? [CODE_OF.get(text)!] : [];
   return [...text.matchAll(MARK)].flatMap(({ 0: mark, index }) => {
     const code = CODE_OF.get(mark);
     if (!code) return [];
     const [before, after] = [text.slice(0, index), text.slice(index + mark.length)];
-    return text === mark ||
-      /^[\s.:)$-]*\d[\d.,' ]*\D{0,3}$/.test(after) ||
-      (/\d\s*$/.test(before) && after.length < 4)
-      ? [code]
-      : [];
+    const leads = /^[\s.:)$-]*\d[\d.,' ]*\D{0,3}$/.test(after);
+    return leads || (/\d\s*$/.test(before) && after.length < 4) ? [code] : [];
   });
 }
 
 /** The currency that the receipt clearly names, where that is not the expected one. */
 export function foreignCurrencyOf(entries: readonly Entry[], home: Currency): Currency | null {
-  // What is printed under the total may be a courtesy conversion.
-  const totalAt = entries.findIndex(isTotal);
-  const bill = totalAt < 0 ? entries : entries.slice(0, totalAt + 1);
-  const named = bill.flatMap(namedIn);
-  const homeSigns =
-    CURRENCIES.find(({ currencyCode }) => currencyCode === home.currencyCode)?.symbols ?? [];
-  if (
-    named.some(
-      (code) => code === home.currencyCode || homeSigns.some((sign) => SIGNS[sign] === code),
-    )
-  )
-    return null;
+  const total = entries.find(isTotal);
+  const totalAt = total ? entries.indexOf(total) : Infinity;
+  const isHeadline = ({ price }: Entry) => !price || price.minor === total?.price?.minor;
+  // Another amount under the total may be a courtesy conversion.
+  const bill = entries.filter((entry, at) => at <= totalAt || (entry.price && isHeadline(entry)));
+  const isYen = entries.some(({ text }) => KANA.test(text)) && total?.text.includes('¥');
+  const headline = [...bill.filter(isHeadline).flatMap(namedIn), ...(isYen ? ['JPY'] : [])];
+  const named = [...headline, ...bill.filter((entry) => !isHeadline(entry)).flatMap(namedIn)];
 
-  const headline = bill
-    .filter((entry) => isTotal(entry) || CODE_OF.has(entry.text))
-    .flatMap(namedIn);
+  const homeSigns = findCurrency(home.currencyCode)?.symbols ?? [];
+  const homeCodes = [home.currencyCode, ...homeSigns.map((sign) => SIGNS[sign])];
+  if (named.some((code) => homeCodes.includes(code))) return null;
   const clear = [...new Set(named)].filter((code) => {
-    const [repeated, prominent] = [
-      named.indexOf(code) !== named.lastIndexOf(code),
-      headline.includes(code),
-    ];
-    return ALSO_WORDS.test(code) ? repeated && prominent : repeated || prominent;
+    const repeated = named.indexOf(code) !== named.lastIndexOf(code);
+    const prominent = headline.includes(code);
+    return ALSO_WORDS.test(code)
+      ? repeated && total && namedIn(total).includes(code)
+      : repeated || prominent;
   });
   return clear.length === 1 ? currencyOf(clear[0]!) : null;
+}
+
+/** The total again, in another currency, is only for information. */
+export function setConversionsAside(
+  entries: readonly Entry[],
+  { currencyCode }: Currency,
+): Entry[] {
+  const totalAt = entries.findIndex(isTotal);
+  return entries.map((entry, at) =>
+    totalAt >= 0 &&
+    at > totalAt &&
+    namedIn(entry).some((code) => code !== currencyCode && !ALSO_WORDS.test(code))
+      ? asAside(entry)
+      : entry,
+  );
 }

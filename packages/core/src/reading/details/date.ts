@@ -1,46 +1,42 @@
-import { isDay } from '../../model/dates';
+import { isDay, noonOf } from '../../model/dates';
 import type { ReadingContext } from '../types';
+import { DATE_WORD, MONTHS, OTHER_DAY, WEEKDAYS } from '../words/calendar';
 
 type Order = 'dmy' | 'mdy' | 'ymd';
 
-/** How each month's name starts, in the languages that write it in Latin letters. */
-const MONTHS = [
-  'jan|jän|ene|gen',
-  'feb|f[eé]v',
-  'mar|m[aä]r|mrz|maa|mrt|mac',
-  'apr|avr|abr',
-  'may|mai|mag|mei',
-  'jun|juin|giu',
-  'jul|juil|lug|ju[1i]',
-  'aug|ao[uû]|ago|agu|ags|ogo',
-  'sep|set',
-  '[o0]ct|okt|ott|out',
-  'nov',
-  'd[eé]c|dez|dic|des',
-];
+interface PrintedDate {
+  row: string;
+  /** The days that it could mean. */
+  days: ReadonlyMap<Order, string>;
+  /** Its order is open: it is all numbers, with the year not plainly first. */
+  isOpen: boolean;
+  isDotted: boolean;
+}
+
 const MONTH = `((?:${MONTHS.join('|')})[a-zçû]{0,7})`;
+const MONTH_STARTS = MONTHS.map((names) => new RegExp(`^(${names})`, 'i'));
 /** A time may follow the year with no space between. */
 const YEAR = `((?:19|20)\\d\\d(?!:)|\\d\\d(?=$|[^\\d:]|\\d\\d?:))`;
-const GAP = `(?:[ ,./'-]| de ){0,4}`;
+const DAY = `(\\d\\d?)(?:st|nd|rd|th)?`;
+const GAP = `(?:[ ,./'"-]| de ){0,4}`;
+const ANY_ORDER: readonly Order[] = ['dmy', 'mdy', 'ymd'];
 
-const FORMS: readonly [RegExp, Order | null][] = [
-  [/((?:19|20)\d\d) ?[-/.年] ?(\d\d?) ?[-/.月] ?(\d\d?)/g, 'ymd'],
-  [
-    new RegExp(
-      `(?:^|[^\\d:])(\\d\\d?)(?:st|nd|rd|th)?${GAP}${MONTH}${GAP}${YEAR}(?!, ?\\d{4}|')`,
-      'gi',
-    ),
-    'dmy',
-  ],
-  [new RegExp(`${MONTH}${GAP}(\\d\\d?)(?:st|nd|rd|th)?${GAP}${YEAR}`, 'gi'), 'mdy'],
-  [new RegExp(`(\\d\\d?) ?/ ?(\\d\\d?) ?/ ?${YEAR}`, 'g'), null],
-  [new RegExp(`(?:^|[^\\d-])(\\d\\d?) ?[-.] ?(\\d\\d?) ?[-.] ?${YEAR}(?!-\\d{3})`, 'g'), null],
+const form = (pattern: string, ...orders: Order[]) => ({
+  pattern: new RegExp(pattern, 'gi'),
+  orders,
+});
+const FORMS = [
+  form(`((?:19|20)\\d\\d) ?[-/.年] ?(\\d\\d?) ?[-/.月] ?(\\d\\d?)`, 'ymd'),
+  form(`${MONTH}${GAP}${DAY}${GAP}${YEAR}`, 'mdy'),
+  form(`(?:^|[^\\d:])${DAY}${GAP}${MONTH}${GAP}${YEAR}`, 'dmy'),
+  form(`(\\d\\d?) ?/ ?(\\d\\d?) ?/ ?${YEAR}`, ...ANY_ORDER),
+  form(
+    `(?:^|[^\\d.-]|\\D[.-])(\\d\\d?) ?[-.] ?(\\d\\d?) ?[-.,] ?${YEAR}(?!-\\d{3}|\\.\\d\\d)`,
+    ...ANY_ORDER,
+  ),
+  // A slash read as a digit.
+  form(`(?:^|\\D)(\\d\\d)(?:[17](?=\\d\\d/)|/)(\\d\\d)[17/](20\\d\\d)`, 'dmy', 'mdy'),
 ];
-
-const TIME = /\d:\d\d/;
-const DATE_WORD = /date|datum|fecha|data|tanggal|tgl|tarikh|日期|日付/i;
-const OTHER_DAY =
-  /exp|valid|until|thru|through|return|before|\bdue|\bby\b|since|gültig|jusqu|hasta|arriv/i;
 
 const MONTH_FIRST = ['US', 'PH', 'CA'];
 const YEAR_FIRST = ['JP', 'CN', 'TW', 'KR', 'HU', 'SE'];
@@ -53,49 +49,53 @@ function usualOrder({ currency: { currencyCode }, locale }: ReadingContext): Ord
   return MONTH_FIRST.includes(country) ? 'mdy' : YEAR_FIRST.includes(country) ? 'ymd' : 'dmy';
 }
 
-function dayFrom(parts: readonly string[], order: Order, today: string): string | null {
-  const [year, month, day] = [...'ymd'].map((part) => parts[order.indexOf(part)]!) as [
-    string,
-    string,
-    string,
-  ];
-  const number =
-    Number(month) || MONTHS.findIndex((names) => new RegExp(`^(${names})`, 'i').test(month)) + 1;
+function dayFrom(parts: readonly string[], order: Order): string | null {
+  const [year = '', month = '', day = ''] = [...'ymd'].map((part) => parts[order.indexOf(part)]);
+  const number = Number(month) || MONTH_STARTS.findIndex((start) => start.test(month)) + 1;
   const fullYear = year.padStart(4, year >= '80' ? '19' : '20');
   const date = [fullYear, ...[number, day].map((part) => `${part}`.padStart(2, '0'))].join('-');
-  return year.length > 1 && date >= '1980' && date <= today && isDay(date) ? date : null;
+  return year.length > 1 && date >= '1980' && isDay(date) ? date : null;
+}
+
+function datesIn(row: string): PrintedDate[] {
+  if (!/\d\D{0,15}\d\D{0,15}\d/.test(row)) return [];
+  const weekday = WEEKDAYS.findIndex((name) => name.test(row));
+  return FORMS.flatMap(({ pattern, orders }) =>
+    [...row.matchAll(pattern)].flatMap(([match, ...parts]) => {
+      // "Nov 2026" is not the 20th of November '26.
+      if (/^[a-z]\D+(19|20)\d\d$/i.test(match)) return [];
+      const possible = orders.flatMap((order) => {
+        const day = dayFrom(parts, order);
+        return day ? [[order, day] as const] : [];
+      });
+      const onWeekday = possible.filter(([, day]) => noonOf(day).getDay() === weekday);
+      const days = new Map(onWeekday.length > 0 ? onWeekday : possible);
+      return [{ row, days, isOpen: orders.length > 1, isDotted: /\d\.\d+\.\d/.test(match) }];
+    }),
+  );
 }
 
 /** The day of the purchase. Its order comes from the receipt's clues, the currency, then the locale. */
-export function dateOf(texts: readonly string[], context: ReadingContext): string | null {
-  const { today } = context;
-  const printed = texts.flatMap((text) =>
-    FORMS.flatMap(([form, order]) =>
-      [...text.matchAll(form)].map(([match, ...parts]) => ({ text, match, parts, order })),
-    ),
-  );
-  const shown = printed.flatMap(({ text, match, parts, order }) => {
-    if (/\d$/.test(text.slice(0, text.indexOf(match)))) return [];
-    const possible = (['dmy', 'mdy'] as const).filter(
-      (one) => !order && dayFrom(parts, one, '9999'),
-    );
-    return possible.length === 1 ? possible : [];
-  });
+export function dateOf(rows: readonly string[], context: ReadingContext): string | null {
+  const printed = rows.flatMap(datesIn);
   const usual = usualOrder(context);
+  const proves = (order: Order, other: Order) =>
+    printed.some(
+      ({ isOpen, days, row }) =>
+        isOpen && days.has(order) && !days.has(other) && !/\d{3}\//.test(row),
+    );
+  const proven = proves('mdy', 'dmy') ? 'mdy' : proves('dmy', 'mdy') ? 'dmy' : null;
 
   const scores = new Map<string, number>();
-  for (const { text, match, parts, order } of printed) {
-    const clue =
-      (shown.includes(usual as 'dmy') ? usual : shown[0]) ??
-      (/\d\.\d+\.\d/.test(match) ? 'dmy' : usual);
-    const orders: Order[] = order
-      ? [order]
-      : [usual === 'ymd' ? usual : clue, clue, 'dmy', 'mdy', 'ymd'];
-    const day = orders.map((one) => dayFrom(parts, one, today)).find(Boolean);
-    const score = OTHER_DAY.test(text)
-      ? 0.1
-      : 1 + Number(TIME.test(text)) + Number(DATE_WORD.test(text));
-    if (day) scores.set(day, Math.max(score, scores.get(day) ?? 0) + (scores.has(day) ? 0.1 : 0));
+  for (const { row, days, isDotted } of printed) {
+    const hasTime = /\d:\d\d/.test(row);
+    const likeliest = usual === 'ymd' ? usual : (proven ?? (isDotted ? 'dmy' : usual));
+    const day = [likeliest, ...ANY_ORDER]
+      .map((order) => days.get(order))
+      .find((one) => one && one <= context.today);
+    if (!day || (OTHER_DAY.test(row) && !hasTime)) continue;
+    const score = 1 + Number(hasTime) + Number(DATE_WORD.test(row));
+    scores.set(day, Math.max(score, (scores.get(day) ?? 0) + 0.1));
   }
   return [...scores].sort((a, b) => b[1] - a[1])[0]?.[0] ?? null;
 }

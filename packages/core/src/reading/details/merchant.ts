@@ -1,4 +1,4 @@
-import type { Entry } from '../meaning/entries';
+import type { Entry } from '../meaning/entry';
 import { LETTERS } from '../words/cues';
 import { ADDRESS, GREETING, NO_NAME, TRADE } from '../words/letterhead';
 

@@ -1,5 +1,5 @@
-import { says, type Entry } from '../meaning/entries';
-import type { Step } from '../meaning/search';
+import { says, type Entry } from '../meaning/entry';
+import type { Step } from '../meaning/path';
 import { LETTERS } from '../words/cues';
 import { multiplierIn, splitCount } from '../words/quantity';
 
@@ -10,33 +10,40 @@ export interface Name {
   at: number;
 }
 
-const UNITS = /\b(x|kg|[l1i]bs?|stk?|pcs?|ea|each|units?|eur|usd|rm|rp|for|was|now|sr|zrl?)\b/gi;
-const WORDS = new RegExp(`[${LETTERS}]{2,}`, 'g');
+const UNITS =
+  /\b(x|kg|[l1i]bs?|stk?|pcs?|ea|each|units?|qty|net|eur|usd|rm|rp|for|was|now|sr|zrl?)\b/gi;
+const WORD = new RegExp(`[${LETTERS}]{2}`);
 const EDGES = new RegExp(`^[^\\d${LETTERS}(#]+|[^\\d${LETTERS})%]+$`, 'g');
+/** Article numbers with their tax letters, rates, and the currency before a price. */
+const CLUTTER =
+  /\d{6,}( *[A-Z]{1,2} *$)?|^\d{4,5} (?!.*\d)|([\d.]+ *)?@.*|\b(RM|Rp|EUR|USD|CHF)\W*$/g;
 
-/** The text before a row's prices, without article numbers and currency signs. */
-export function labelOf({ text, figures, price, misreadings }: Entry): string {
-  let end = (price ?? misreadings[0])?.start ?? text.length;
+const hasWord = (text: string) => WORD.test(text.replace(/\d/g, ' ').replace(UNITS, ''));
+const trimmed = (text: string) => text.replace(EDGES, '');
+const tidied = (text: string) => trimmed(text.replace(CLUTTER, ' ')).replace(/\s+/g, ' ');
+
+/** The text before the prices that end a row. */
+function beforePrices({ text, figures, price, misreadings }: Entry, isCounted: boolean): string {
+  let end = (price ?? (isCounted ? misreadings[0] : undefined))?.start ?? text.length;
   for (const figure of [...figures].reverse()) {
-    if (figure.end <= end && !text.slice(figure.end, end).replace(UNITS, '').match(WORDS))
+    if (
+      figure.end <= end &&
+      !hasWord(text.slice(figure.end, end)) &&
+      hasWord(text.slice(0, figure.start))
+    )
       end = figure.start;
   }
-  return (
-    (price ? text.slice(0, end) : text)
-      .replace(/\d{6,}\w?|(\d+ ?)?@.*|\b(RM|Rp|EUR|USD|CHF)\W*$/g, ' ')
-      // A column of quantities.
-      .replace(/ {2}\d{1,3} ?[xX]?\W*$/, '')
-      .replace(/\s+/g, ' ')
-      .replace(EDGES, '')
-  );
+  return text.slice(0, end);
 }
 
-const hasName = (entry: Entry) =>
-  (labelOf(entry).replace(/\d/g, ' ').replace(UNITS, '').match(WORDS)?.join('').length ?? 0) >= 2;
+export const labelOf = (entry: Entry): string =>
+  tidied(beforePrices(entry, true).replace('@', ' '));
 
 /** A description and a quantity for each step. Either may be on a row above or below the price. */
 export function namesOf(entries: readonly Entry[], steps: readonly Step[]): Name[] {
   const counted = new Set(steps.map(({ at }) => at));
+  const labels = entries.map((entry, at) => trimmed(beforePrices(entry, counted.has(at))));
+  const hasName = labels.map((label) => hasWord(tidied(label)));
   const freeRows = (at: number, direction: number) => {
     const rows = [at + direction, at + 2 * direction];
     const end = rows.findIndex((row) => counted.has(row) || !entries[row]);
@@ -45,24 +52,22 @@ export function namesOf(entries: readonly Entry[], steps: readonly Step[]): Name
   const nameRow = (at: number, direction: number) =>
     freeRows(at, direction).find(
       (row) =>
-        !says(entries[row]!, 'total', 'subtotal', 'net', 'aside', 'saved') &&
-        hasName(entries[row]!),
+        hasName[row] &&
+        !says(entries[row]!, 'total', 'subtotal', 'due', 'net', 'aside', 'saved', 'tender'),
     );
 
-  const nameless = new Set(steps.map(({ at }) => at).filter((at) => !hasName(entries[at]!)));
+  const nameless = [...counted].filter((at) => !hasName[at]);
   const namesFound = (direction: number) =>
-    [...nameless].filter((at) => nameRow(at, direction) !== undefined).length;
+    nameless.filter((at) => nameRow(at, direction) !== undefined).length;
   const side = namesFound(1) > namesFound(-1) ? 1 : -1;
 
   return steps.map(({ at, role: { amount } }) => {
-    const named = nameless.has(at) ? (nameRow(at, side) ?? nameRow(at, -side) ?? at) : at;
-    const { count, name } = splitCount(labelOf(entries[named]!), amount);
-    const rates = [...freeRows(at, 1), ...freeRows(at, -1)].filter(
-      (row) => entries[row]!.figures.length > 0,
-    );
-    const multiplier = [at, named, ...rates]
+    const named = hasName[at] ? at : (nameRow(at, side) ?? nameRow(at, -side) ?? at);
+    const { count, name } = splitCount(labels[named]!, amount);
+    const multiplier = [at, ...freeRows(at, 1), ...freeRows(at, -1)]
       .map((row) => multiplierIn(entries[row]!.text, entries[row]!.figures, amount))
       .find(Boolean);
-    return { description: name, quantity: multiplier ?? count ?? 1, at: named };
+    const quantity = multiplier ?? count ?? splitCount(labels[at]!, amount).count ?? 1;
+    return { description: tidied(name), quantity, at: named };
   });
 }

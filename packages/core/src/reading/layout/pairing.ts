@@ -32,7 +32,11 @@ function surprise(offset: number, level: number, { figures, offset: before }: Pa
   return Math.min(3.5, (offset - kept * before) ** 2 / spread) + offset ** 2 / 2;
 }
 
-const textOf = ({ boxes }: Run) => boxes.map(({ line }) => line.text).join(' ');
+const textOf = ({ boxes }: Run) =>
+  boxes
+    .map(({ line }) => line.text)
+    .join(' ')
+    .slice(0, 80);
 
 /**
  * The name that each run of figures belongs to. Across a wide gap a price can sit halfway between

@@ -1,42 +1,13 @@
 import { sumOf } from '../../money/sum';
 import type { RecognizedLine } from '../types';
-import {
-  centreOf,
-  clash,
-  drop,
-  fromTheLeft,
-  levelAt,
-  NEIGHBOURS,
-  widthOf,
-  type Box,
-  type Row,
-} from './box';
+import { centreOf, clash, drop, fromTheLeft, levelAt, NEIGHBOURS, type Box, type Row } from './box';
 import { median } from './median';
 import { pairUp, type Run } from './pairing';
+import { smoothSlopes } from './slopes';
 import { isPlaced, upright } from './upright';
 
 /** In heights of text: boxes further off one baseline are in different rows. */
 const SAME_ROW = 0.6;
-
-/** Perspective and curl bend the rows. Long boxes show how; a short one's own slope is noise. */
-function smoothSlopes(boxes: readonly Box[]): Box[] {
-  const sorted = [...boxes].sort((a, b) => a.y - b.y);
-  const trust = sorted.map((box) =>
-    Math.abs(box.slope) < 0.5 ? Math.min(widthOf(box), 12) ** 3 : 0,
-  );
-  return sorted.map((box, at) => {
-    let [sum, weights] = [0, 1];
-    const end = Math.min(sorted.length, at + NEIGHBOURS + 1);
-    for (let near = Math.max(0, at - NEIGHBOURS); near < end; near++) {
-      const other = sorted[near]!;
-      const distance = ((other.y - box.y) / 2) ** 2 + ((centreOf(other) - centreOf(box)) / 8) ** 2;
-      const weight = trust[near]! / (1 + distance);
-      sum += weight * other.slope;
-      weights += weight;
-    }
-    return { ...box, slope: sum / weights };
-  });
-}
 
 /** The pairs that could share a row, likeliest first. */
 function likelyPairs(boxes: readonly Box[]) {

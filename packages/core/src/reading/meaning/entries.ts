@@ -1,92 +1,9 @@
 import type { Row } from '../layout/box';
-import type { RecognizedLine } from '../types';
-import { wordingOf, type Wording } from '../words/cues';
-import {
-  figuresIn,
-  mendNumbers,
-  misreadingsOf,
-  SLIGHT_SLIP,
-  standsOut,
-  type Figure,
-  type Notation,
-} from '../words/figures';
-import { topicOf, type Topic } from './topics';
+import { percentIn, type Notation } from '../words/figures';
+import { entryOf, says, type Entry, type OtherReadings } from './entry';
 
-/** A row, with what its text says. */
-export interface Entry {
-  row: Row;
-  text: string;
-  wording: Wording;
-  topic: Topic;
-  /** From 0 to 1. A keyword among other words may be part of an item's name. */
-  certainty: number;
-  figures: readonly Figure[];
-  /** The figure that ends the row. */
-  price: Figure | undefined;
-  /** What else the price may have said, and how far-fetched that is. */
-  misreadings: readonly (Figure & { cost: number })[];
-  /** The row ends where the prices around it end. */
-  inColumn: boolean;
-}
-
-/** For a box that was read twice, the reading that was not kept. */
-export type OtherReadings = ReadonlyMap<RecognizedLine, string>;
-
-/** No receipt is wider, and the cut bounds the work on any text. */
-const ROW_LENGTH = 240;
-/** A tax letter or a currency may follow a price. A sentence may not. */
-const SENTENCE = /[a-z]{4}|[a-z]{2}.* [a-z]{2}.* [a-z]{2}/i;
 /** In heights of text. */
 const COLUMN_WIDTH = 2.5;
-
-/** The row's words make it one of these topics or, with none given, anything but an item. */
-export const says = ({ topic, certainty }: Entry, ...topics: Topic[]): boolean =>
-  certainty >= 0.4 && (topics.length === 0 || topics.includes(topic));
-
-export function textOf(row: Row, others?: OtherReadings): string {
-  const text = row.map(({ line }) => (others?.get(line) ?? line.text).trim()).join('  ');
-  return mendNumbers(text.slice(-ROW_LENGTH).normalize('NFKC').slice(-ROW_LENGTH));
-}
-
-function certaintyOf(topic: Topic, { purity, phrase }: Wording, text: string): number {
-  const isTax =
-    (topic === 'tax' || topic === 'includedTax') && (phrase.includes('tax') || text.includes('%'));
-  // These words are in no item's name.
-  const least = isTax || topic === 'subtotal' || topic === 'saved' ? 0.7 : 0;
-  return topic === 'plain' ? 0 : Math.min(1, Math.max(least, 2 * purity - 0.4));
-}
-
-function entryOf(row: Row, notation: Notation, others: OtherReadings): Entry {
-  const text = textOf(row);
-  const other = row.some(({ line }) => others.has(line)) ? textOf(row, others) : '';
-  const [first, second] = [wordingOf(text), wordingOf(other)];
-  const wording = second.purity > first.purity ? second : first;
-  const topic = topicOf(wording);
-  const misreadings = [
-    ...misreadingsOf(text, notation),
-    ...figuresIn(other, notation)
-      .slice(-1)
-      .map((figure) => ({ ...figure, cost: SLIGHT_SLIP })),
-    ...misreadingsOf(other, notation).map((figure) => ({ ...figure, cost: figure.cost + 0.5 })),
-  ];
-  const figures = figuresIn(text, notation);
-  const last = figures.at(-1) ?? misreadings.find(({ cost }) => cost <= SLIGHT_SLIP);
-  const isPrice =
-    last &&
-    (wording.purity > 0.5 || !SENTENCE.test(text.slice(last.end))) &&
-    (wording.purity > 0.8 || !row[0]!.line.corners || standsOut(text, last, notation));
-  return {
-    row,
-    text,
-    wording,
-    topic,
-    certainty: certaintyOf(topic, wording, text),
-    figures,
-    price: isPrice ? last : undefined,
-    misreadings,
-    inColumn: true,
-  };
-}
 
 const endOf = ({ row }: Entry) => row.at(-1)!.right;
 
@@ -97,7 +14,7 @@ function markColumn(entries: readonly Entry[]): Entry[] {
   return entries.map((entry) => {
     const near = ends.slice(Math.max(0, passed - 3), passed + 4).sort((a, b) => b - a);
     if (entry.price) passed++;
-    return { ...entry, inColumn: endOf(entry) > (near[1] ?? 0) - COLUMN_WIDTH };
+    return { ...entry, inColumn: endOf(entry) > (near[1] ?? -Infinity) - COLUMN_WIDTH };
   });
 }
 
@@ -107,11 +24,42 @@ function lendLabel(entry: Entry, at: number, entries: readonly Entry[]): Entry {
   const label = [entries[at - 1], entries[at + 1]].find(
     (near) => near && near.certainty > 0.9 && !near.price && near.misreadings.length === 0,
   );
-  return label ? { ...entry, topic: label.topic, wording: label.wording, certainty: 0.6 } : entry;
+  return label && entry.figures.length < 2
+    ? { ...entry, topic: label.topic, wording: label.wording, certainty: 0.6 }
+    : entry;
 }
 
+export const asAside = (entry: Entry): Entry => ({ ...entry, topic: 'aside', certainty: 1 });
+
+/** A table of tips gives several rates of one amount, and may give the total with each. */
+function setSuggestionsAside(entries: readonly Entry[]): Entry[] {
+  const offers = entries.map(({ text, topic, figures: [tip] }) => {
+    const percent = tip && ['tip', 'plain', 'total', 'aside'].includes(topic) ? percentIn(text) : 0;
+    return tip && percent >= 10 ? { percent, base: tip.minor / percent } : null;
+  });
+  const suggested = offers.map(
+    (offer, at) =>
+      offer &&
+      offers
+        .slice(Math.max(0, at - 2), at + 3)
+        .some(
+          (other) =>
+            other &&
+            other.percent !== offer.percent &&
+            Math.abs(other.base / offer.base - 1) < 0.02,
+        ),
+  );
+  const hasOwnTotal = (at: number) =>
+    suggested[at - 1] && (suggested[at + 1] || (suggested[at - 3] && !suggested[at - 2]));
+  return entries.map((entry, at) =>
+    suggested[at] || (says(entry, 'total') && hasOwnTotal(at)) ? asAside(entry) : entry,
+  );
+}
+
+/** What each row says, in the light of its neighbours. */
 export const entriesOf = (
   rows: readonly Row[],
   notation: Notation,
   others: OtherReadings,
-): Entry[] => markColumn(rows.map((row) => entryOf(row, notation, others))).map(lendLabel);
+): Entry[] =>
+  setSuggestionsAside(markColumn(rows.map((row) => entryOf(row, notation, others))).map(lendLabel));

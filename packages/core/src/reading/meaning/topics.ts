@@ -12,12 +12,14 @@ export type Topic =
 const RULES: readonly [readonly Cue[], Topic][] = [
   [['suggestion'], 'aside'],
   [['aside'], 'aside'],
+  [['department', 'subtotal'], 'net'],
   [['subtotal'], 'subtotal'],
   [['total', 'included'], 'total'],
   [['change'], 'change'],
   [['saved'], 'saved'],
   [['total', 'excluded'], 'net'],
   [['total', 'discount'], 'saved'],
+  [['discount', 'deposit'], 'tender'],
   [['discount'], 'discount'],
   [['tax', 'excluded'], 'net'],
   [['included', 'tax'], 'includedTax'],
@@ -28,6 +30,8 @@ const RULES: readonly [readonly Cue[], Topic][] = [
   [['total', 'due'], 'total'],
   [['due'], 'due'],
   [['tender'], 'tender'],
+  [['voucher'], 'voucher'],
+  [['total', 'department'], 'net'],
   [['total', 'count'], 'net'],
   [['total'], 'total'],
   [['rounding'], 'rounding'],
@@ -36,6 +40,7 @@ const RULES: readonly [readonly Cue[], Topic][] = [
   [['deposit'], 'deposit'],
   [['excluded'], 'net'],
   [['count'], 'net'],
+  [['department'], 'department'],
 ];
 
 export const topicOf = ({ cues }: Wording): Topic =>

@@ -1,13 +1,14 @@
 import type { Minor } from '../../model/types';
 import { sumOf } from '../../money/sum';
-import { says, type Entry } from './entries';
+import { says, type Entry } from './entry';
 
-export interface PrintedTotals {
-  /** The first amount called a total, and its row: an invoice may print it above what it sums. */
-  first: Minor | undefined;
-  firstAt: number;
+export interface Landmarks {
+  firstPriceAt: number;
+  /** The largest amount called a total, and its first row: an invoice may print it at the top. */
+  total: Minor | undefined;
+  totalAt: number;
   /** No item is far above the largest sum or payment. */
-  largest: Minor;
+  ceiling: Minor;
 }
 
 /** What follows a total is judged by this many rows. */
@@ -22,12 +23,21 @@ function until(entries: readonly Entry[], stops: (entry: Entry) => boolean) {
   return end < 0 ? entries : entries.slice(0, end);
 }
 
-export function printedTotals(entries: readonly Entry[]): PrintedTotals {
-  const firstAt = entries.findIndex((entry) => sizeOf(entry) && says(entry, 'total', 'due'));
-  const sums = entries.filter((entry) => isSum(entry) || isPayment(entry));
-  const largest =
-    firstAt < 0 ? Infinity : sums.reduce((most, entry) => Math.max(most, sizeOf(entry)), 0);
-  return { first: entries[firstAt]?.price?.minor, firstAt, largest };
+const largestOf = (entries: readonly Entry[]) =>
+  entries.reduce((most, entry) => Math.max(most, sizeOf(entry)), 0);
+
+export function landmarksOf(entries: readonly Entry[]): Landmarks {
+  const totals = entries.filter((entry) => sizeOf(entry) && says(entry, 'total', 'due'));
+  const largest = largestOf(totals);
+  const total = totals.find((entry) => sizeOf(entry) === largest);
+  return {
+    firstPriceAt: entries.findIndex(sizeOf),
+    total: total?.price?.minor,
+    totalAt: total ? entries.indexOf(total) : Infinity,
+    ceiling: total
+      ? 2 * largestOf(entries.filter((entry) => isSum(entry) || isPayment(entry)))
+      : Infinity,
+  };
 }
 
 /** The tenders from this row on, less the change, with any balance still due: the whole bill. */
@@ -59,7 +69,7 @@ function goesOn(size: Minor, rows: readonly Entry[]): boolean {
   const others = until(rows, (row) => says(row, 'change')).filter((row) => sizeOf(row) !== size);
   const leadsTo = (step: Entry, next: Entry) =>
     says(step, 'rounding', 'discount', 'saved') ||
-    (step.price!.minor < 0 && !says(step, 'tender', 'deposit'))
+    (step.price!.minor < 0 && !says(step, 'tender', 'voucher', 'deposit'))
       ? Math.abs(sizeOf(next) - size) === sizeOf(step)
       : sizeOf(next) - size === sizeOf(step) && !says(step, 'aside');
   return others
@@ -98,6 +108,7 @@ export function costOfEnding(entries: readonly Entry[], at: number, total: Minor
     unexplained.some(outdoes) ||
     (!confirmed &&
       (says(entries[at]!, 'subtotal') ||
+        entries[at - 1]?.price?.minor === total ||
         strays.slice(0, 1).some((row) => sizeOf(row) < size / 3) ||
         below.slice(0, 5).some(hasMore)));
   return (confirmed ? 0 : 3) + (superseded ? 16 : 0) + Math.min(6, strays.length);

@@ -79,6 +79,10 @@ export function figuresIn(text: string, notation: Notation): Figure[] {
   });
 }
 
+/** The first rate in a text, or 0. */
+export const percentIn = (text: string): number =>
+  Number(/(\d{1,3}(?:[.,]\d{1,3})?) ?%/.exec(text)?.[1]!.replace(',', '.') ?? 0);
+
 export function notationOf(texts: readonly string[], minorExponent: number): Notation {
   const rowsEndingIn = (pattern: RegExp) => texts.filter((text) => pattern.test(text)).length;
   const two = rowsEndingIn(/(^|[^\d.:])(\d+[.,]\d{3}|\d*)[.,]\d\d\D{0,5}$/);

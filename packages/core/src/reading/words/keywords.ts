@@ -19,6 +19,8 @@ export type Cue =
   | 'tender'
   | 'prepaid'
   | 'change'
+  | 'voucher'
+  | 'department'
   | 'count'
   | 'aside';
 
@@ -45,12 +47,14 @@ export const KEYWORDS: Record<string, Partial<Record<Cue, string>>> = {
     deposit: 'deposit, dep, crv, bottle deposit, redemption value',
     bottleReturn: 'bottle return, bottle refund, deposit return, deposit refund, empties',
     tender:
-      'cash, card, visa, mastercard, master, maestro, amex, american express, discover, debit, credit, eftpos, interac, paypal, tender, tend, tendered, payment, paid, received, gift card, voucher, contactless',
+      'cash, card, visa, mastercard, master, maestro, amex, american express, discover, debit, credit, eftpos, interac, paypal, tender, tend, tendered, payment, paid, received, gift card, gift voucher, gift certificate, contactless',
+    voucher: 'voucher',
+    department: 'food, beverage, beverages, bev, drinks, liquor, alcohol, wine, beer, spirits',
     prepaid: 'prepaid, prepayment, advance, deposit paid, down payment',
     change: 'change, change due, cash back',
     count: 'items, item count, qty, quantity, sold',
     aside:
-      'regular price, reg price, reg, original price, orig, was, list price, unit price, item price, retail, comparable value, msrp, points, remaining, exchange rate, card balance, tare',
+      'regular price, reg price, reg, original price, orig, was, list price, unit price, item price, retail, comparable value, msrp, points, remaining, exchange rate, card balance, tare, carried forward, brought forward',
   },
   german: {
     total:
@@ -68,12 +72,13 @@ export const KEYWORDS: Record<string, Partial<Record<Cue, string>>> = {
     void: 'storno, sofortstorno, retoure, rückgabe',
     deposit: 'pfand',
     bottleReturn: 'leergut, pfandbon, pfandrückgabe',
-    tender:
-      'bar, bargeld, barzahlung, gegeben, geg, karte, kartenzahlung, ec, girocard, gutschein, bezahlt',
+    tender: 'bar, bargeld, barzahlung, gegeben, geg, karte, kartenzahlung, ec, girocard, bezahlt',
+    voucher: 'gutschein',
+    department: 'speisen, getränke',
     prepaid: 'anzahlung, vorauszahlung',
     change: 'rückgeld, zurück, wechselgeld, retourgeld',
     count: 'artikel, posten, anzahl',
-    aside: 'punkte, normalpreis, statt, kurs',
+    aside: 'punkte, normalpreis, statt, kurs, übertrag',
   },
   french: {
     total: 'montant, ttc, total ttc',
