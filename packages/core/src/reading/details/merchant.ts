@@ -3,6 +3,9 @@ import { LETTERS } from '../words/cues';
 import { ADDRESS, GREETING, NO_NAME, TRADE } from '../words/letterhead';
 
 const HEAD_ROWS = 20;
+const FOOT_ROWS = 30;
+/** Below this score, a blank is better than a guess. */
+const PLAUSIBLE = 3;
 const NOT_LETTERS = new RegExp(`[^${LETTERS}]+`, 'g');
 /** A branch number, a registration number or a heading after the name. */
 const SUFFIX = /\s*(\([\d-]+\w?\)|#\s?\d+.*|\d{5}.*|(tax )?(invoice|receipt))$/i;
@@ -45,38 +48,26 @@ function scoreOf(
   return Math.min(height, 2) + 4 * confidence - 0.25 * Math.min(at, 6) + evidence;
 }
 
-export function merchantOf(entries: readonly Entry[], firstItem: number): string | null {
-  const texts = entries.map(({ text }) => lettersOf(text));
-  const inHead = (at: number) => at < Math.min(HEAD_ROWS, firstItem);
-  const [best] = entries
-    .flatMap(({ text, price }, at) => {
-      const name =
-        !price &&
-        (inHead(at) || (at > entries.length - HEAD_ROWS && GREETING.test(text))) &&
-        nameIn(text);
-      return name && looksLikeName(name)
-        ? [{ name, at, score: scoreOf(name, at, entries, texts) }]
-        : [];
-    })
-    .sort((a, b) => b.score - a.score);
-  if (!best || best.score < 3) return null;
+/** "Luigi" above "Pizza Kitchen" is one name. */
+function joined(upper: string | undefined, lower: string | undefined): string | null {
+  if (!upper || !lower || ![upper, lower].every((half) => /^\D{4,20}$/.test(half))) return null;
+  const isRepeated = lettersOf(lower).includes(lettersOf(upper).slice(0, 4));
+  const isSlogan = / [a-z]{3}/.test(upper);
+  return TRADE.test(lower) && !TRADE.test(upper) && !isRepeated && !isSlogan
+    ? `${upper} ${lower}`
+    : null;
+}
 
-  // "Luigi's" above "Pizza Kitchen" is one name.
-  const isHalf = (at: number) =>
-    at >= 0 &&
-    inHead(at) &&
-    /^\D{4,20}$/.test(nameIn(entries[at]!.text)) &&
-    looksLikeName(nameIn(entries[at]!.text)) &&
-    entries[at]!.row[0]!.line.confidence > 0.8;
-  const upper = [best.at, best.at - 1].find(
-    (at) =>
-      isHalf(at) &&
-      isHalf(at + 1) &&
-      TRADE.test(entries[at + 1]!.text) &&
-      !TRADE.test(entries[at]!.text) &&
-      !texts[at + 1]!.includes(texts[at]!.slice(0, 4)),
-  );
-  return upper === undefined
-    ? best.name
-    : [upper, upper + 1].map((at) => nameIn(entries[at]!.text)).join(' ');
+export function merchantOf(all: readonly Entry[], firstItem: number): string | null {
+  const headRows = Math.min(HEAD_ROWS, firstItem);
+  const entries = [...all.slice(0, headRows), ...all.slice(headRows).slice(-FOOT_ROWS)];
+  const texts = entries.map(({ text }) => lettersOf(text));
+  const names = entries.map(({ text, price, row }, at) => {
+    const isLegible = row.some(({ line }) => line.confidence > 0.45);
+    const name = isLegible && !price && (at < headRows || GREETING.test(text)) ? nameIn(text) : '';
+    return looksLikeName(name) ? name : '';
+  });
+  const scores = names.map((name, at) => (name ? scoreOf(name, at, entries, texts) : 0));
+  const at = scores.indexOf(Math.max(PLAUSIBLE, ...scores));
+  return joined(names[at], names[at + 1]) ?? joined(names[at - 1], names[at]) ?? names[at] ?? null;
 }

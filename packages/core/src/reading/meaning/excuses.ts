@@ -5,7 +5,9 @@ import type { Landmarks } from './totals';
 
 /** The row's price times a quantity is a neighbour's price. */
 function isUnitPrice({ text, figures }: Entry, near: Entry | undefined): boolean {
-  return !!near?.price && multiplierIn(`${text} ${near.text}`, figures, near.price.minor) !== null;
+  if (!near?.price) return false;
+  const both = `${text} ${near.text.slice(0, near.price.start)}`;
+  return multiplierIn(both, figures, near.price.minor) !== null;
 }
 
 /** A rate, a net amount and the tax on it, with no name. */
