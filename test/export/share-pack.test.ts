@@ -94,6 +94,12 @@ test('a failed print leaves nothing behind, and the next export works', async ()
   expect(await sharePack(phone, ledger)).toBe(true);
 });
 
+test('a source that fails to draw is named, so that it can be unticked', async () => {
+  const { ledger, phone } = await photographed();
+  vi.spyOn(phone.pages, 'render').mockRejectedValue(new Error('Out of memory'));
+  await expect(sharePack(phone, ledger)).rejects.toThrow(/source of R1 .* Out of memory/);
+});
+
 test('two exports at once print in turn, and each shares whole files', async () => {
   const { ledger, phone, cache } = await photographed();
   const events = [];

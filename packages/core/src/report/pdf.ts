@@ -9,7 +9,7 @@ import { summary } from './sections/summary';
 
 export type PdfSections = Record<'statements' | 'allocations' | 'notes' | 'sources', boolean>;
 
-/** The PDF as HTML to print: one part, or several where the images are too many for one. */
+/** The PDF as HTML to print: one part, or several where a phone could not print it whole. */
 export function layOutPdf(
   report: Report,
   sections: PdfSections,

@@ -2,7 +2,6 @@ import { receiptName, receiptNumber } from '@tallyslip/core';
 import { useState, type ReactElement } from 'react';
 import { Avatar } from '@/components/Avatar';
 import { TextButton } from '@/components/Button';
-import { Icon } from '@/components/Icon';
 import { CheckRow, ListRow } from '@/components/rows';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
@@ -53,7 +52,7 @@ export function SourceChoices({ withheldIds, onChange }: SourceProps) {
   return (
     <ShortList
       label="Sources to show"
-      hint="Untick one to keep it private. The PDF says it was withheld."
+      hint="Untick one to withhold it. The PDF will say so."
       noun="sources"
     >
       {rows}
@@ -81,7 +80,6 @@ export function OtherWays(props: { onPlan(): void; onStatement(personId: string)
       </ShortList>
       <Section label="For a group chat">
         <ListRow
-          leading={<Icon name="message-circle" color="accent" />}
           label="Share the plan as text"
           detail="Who pays whom, in a few lines"
           onPress={props.onPlan}

@@ -10,7 +10,7 @@ import { Screen, ScreenScroll } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { useLedger, useServices } from '@/state/hooks';
-import { EVERYTHING } from './choices';
+import { EVERYTHING, type ExportChoices } from './choices';
 import { OtherWays, SourceChoices } from './ExportLists';
 import type { ExportProgress } from './job';
 import { sharePack, sharePlan, shareStatement } from './share-pack';
@@ -63,6 +63,11 @@ export function ExportScreen() {
   }
 
   const { formats, sections, withheldIds } = choices;
+  function choose(change: Partial<ExportChoices>) {
+    // An export under way would still hold what has just been unticked.
+    cancel();
+    setChoices({ ...choices, ...change });
+  }
   const fileCount = FORMATS.filter(([format]) => formats[format]).length;
   const footer = progress ? (
     <UnderWay progress={progress} onCancel={cancel} />
@@ -93,7 +98,7 @@ export function ExportScreen() {
               label={label}
               detail={detail}
               value={formats[format]}
-              onChange={(on) => setChoices({ ...choices, formats: { ...formats, [format]: on } })}
+              onChange={(on) => choose({ formats: { ...formats, [format]: on } })}
             />
           ))}
         </Section>
@@ -103,16 +108,14 @@ export function ExportScreen() {
               key={section}
               label={label}
               value={sections[section]}
-              onChange={(on) =>
-                setChoices({ ...choices, sections: { ...sections, [section]: on } })
-              }
+              onChange={(on) => choose({ sections: { ...sections, [section]: on } })}
             />
           ))}
         </Section>
         {sections.sources && (
           <SourceChoices
             withheldIds={withheldIds}
-            onChange={(ids) => setChoices({ ...choices, withheldIds: ids })}
+            onChange={(ids) => choose({ withheldIds: ids })}
           />
         )}
         <OtherWays

@@ -48,16 +48,17 @@ export async function gatherEvidence(
     const uri = job.services.files.documentUri(sourcePath);
     const state = await stateOf(job, uri, sourceSha256);
     if (state !== 'shown') return found(state);
-    try {
-      for (let page = 1; page <= Math.min(sourcePages, MOST_PAGES); page++) {
-        job.step(`Adding the source of ${number}…`, fraction);
+    for (let page = 1; page <= Math.min(sourcePages, MOST_PAGES); page++) {
+      job.step(`Adding the source of ${number}…`, fraction);
+      try {
         pages.push(await drawPage(job, uri, page));
+      } catch (cause) {
+        if (cause instanceof UserError) return found('unreadable');
+        // It may be a full disk, so the export fails. The number says which source to untick.
+        throw new Error(`The source of ${number} could not be drawn. ${cause}`, { cause });
       }
-      return found('shown');
-    } catch (error) {
-      if (error instanceof UserError) return found('unreadable');
-      throw error;
     }
+    return found('shown');
   }
 
   const evidence: Evidence[] = [];

@@ -22,7 +22,7 @@ type UriFor = (fileName: string) => string;
 /** The part of the progress bar that drawing the sources takes. Printing takes the rest. */
 const DRAWING = 0.6;
 
-// A phone cannot print two documents at once, nor hold two decoded photos.
+// A phone has the memory for one document's images, not for two.
 const oneAtATime = pLimit(1);
 
 async function confirmFaults({ services, step }: Job, evidence: readonly Evidence[]) {

@@ -9,6 +9,8 @@ import { styleSheet } from './styles';
 
 /** A phone kills a web view that is handed much more HTML than this, images included. */
 const PART_CHARACTERS = 20_000_000;
+/** A print cannot be cancelled and is given up after a while, so none may be very long. */
+const PART_PAGES = 400;
 
 const CONTENT_POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
 const PAGE_LABEL_WIDTH = 130;
@@ -16,7 +18,7 @@ const FOOTER_RULE_HEIGHT = 7;
 const CLEAR_OF_FOOTER = 12;
 
 /** What every page of a document has in common. */
-export interface Stationery {
+interface Stationery {
   paper: Paper;
   title: string;
   version: string;
@@ -52,7 +54,7 @@ function cutIntoParts(pages: readonly Page[]): Page[][] {
   let room = 0;
   for (const page of pages) {
     const size = sumOf(page.blocks, ({ html, image }) => html.length + (image?.characters ?? 0));
-    if (size > room) {
+    if (size > room || parts[parts.length - 1]!.length === PART_PAGES) {
       parts.push([]);
       room = PART_CHARACTERS;
     }
@@ -82,13 +84,16 @@ export function printedParts(stationery: Stationery, content: readonly Block[]):
 
   return cutIntoParts(pages).map((part, at, parts) => async (readBase64) => {
     const partLabel = parts.length > 1 ? `Part ${at + 1} of ${parts.length}` : '';
+    const isInPart = (page: number) => part.some(({ number }) => number === page);
     const pieces: string[] = [];
     for (const { number, blocks } of part) {
       pieces.push(`<section><main style="min-height:${height + CLEAR_OF_FOOTER}px">`);
       for (const { html, image, anchor } of blocks) {
         if (anchor) pieces.push(`<div id="${anchor}"></div>`);
         pieces.push(
-          image ? withPicture(html, await readBase64(image.uri)) : withPageNumbers(html, anchors),
+          image
+            ? withPicture(html, await readBase64(image.uri))
+            : withPageNumbers(html, anchors, isInPart),
         );
       }
       const pageLabel = `Page ${number} of ${pages.length}`;

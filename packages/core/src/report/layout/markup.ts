@@ -45,5 +45,13 @@ export const pageOf = (anchor: string): Markup => ({
   shown: '0000',
 });
 
-export const withPageNumbers = (html: string, pages: ReadonlyMap<string, number>): string =>
-  html.replace(/<a href="#([^"]+)">/g, (link, anchor: string) => link + pages.get(anchor));
+/** A page in another file gets no link, since that would lead nowhere. */
+export const withPageNumbers = (
+  html: string,
+  pages: ReadonlyMap<string, number>,
+  isInFile: (page: number) => boolean,
+): string =>
+  html.replace(/<a href="#([^"]+)">/g, (link, anchor: string) => {
+    const page = pages.get(anchor)!;
+    return (isInFile(page) ? link : '<a>') + page;
+  });

@@ -1,7 +1,7 @@
 // Android prints with scripts off, so text cannot be measured where it is drawn. These widths, in
 // ems, are upper bounds for bold Helvetica, Roboto and Arial and the fonts that they fall back on.
 const WIDTHS: readonly (readonly [RegExp, number])[] = [
-  [/[ijlI.,:;'’\s]/, 0.34],
+  [/[ijlI.,:;'’\u066c\s]/, 0.34],
   [/[frt()/·-]/, 0.42],
   [/[\d−+]/, 0.6],
   [/[mwMW@%]/, 1],

@@ -12,10 +12,10 @@ import type { NumberedReceipt, Report } from '../report';
 import { itemsOf } from './items';
 import { personTag, receiptHeading } from './wording';
 
-const LEAST_ITEM_WIDTH = 150;
-const LEAST_FIGURE_WIDTH = 56;
-/** Where a name must wrap, and what a person's column takes when there is room to spare. */
-const FULL_PERSON_WIDTH = 84;
+const LEAST_ITEM_WIDTH = 130;
+const LEAST_FIGURE_WIDTH = 48;
+const MOST_NAME_WIDTH = 92;
+const MOST_EXTRA_WIDTH = 28;
 
 /** An amount, and each person's part of it. */
 interface Spread {
@@ -54,11 +54,22 @@ function spreadsOf(report: Report, receipt: Receipt): { items: Spread[]; totals:
   };
 }
 
-/** As few groups as fit across the page, of nearly equal size. */
-function groupsOf(people: readonly Person[], mostInOne: number): Person[][] {
-  const count = Math.ceil(people.length / mostInOne);
+/** Everyone's column side by side, or else in as few tables as fit, of nearly equal size. */
+function personColumns(people: readonly Person[], figureWidth: number, room: number) {
+  const columns = people.map((person) => {
+    const title = personTag(person);
+    const longestWord = Math.max(...title.shown.split(' ').map((word) => cellWidth('head', word)));
+    return { person, title, width: Math.max(figureWidth, Math.min(longestWord, MOST_NAME_WIDTH)) };
+  });
+  const spare = room - sumOf(columns, ({ width }) => width);
+  if (spare >= 0) {
+    const extra = Math.min(MOST_EXTRA_WIDTH, Math.floor(spare / (people.length + 1)));
+    return [columns.map((column) => ({ ...column, width: column.width + extra }))];
+  }
+  const widest = Math.max(...columns.map(({ width }) => width));
+  const count = Math.ceil(people.length / Math.max(1, Math.floor((room - figureWidth) / widest)));
   const start = (at: number) => Math.ceil((at * people.length) / count);
-  return Array.from({ length: count }, (_, at) => people.slice(start(at), start(at + 1)));
+  return Array.from({ length: count }, (_, at) => columns.slice(start(at), start(at + 1)));
 }
 
 function receiptTables(report: Report, numbered: NumberedReceipt): Block[] {
@@ -78,20 +89,14 @@ function receiptTables(report: Report, numbered: NumberedReceipt): Block[] {
   const figureWidth = [...items, ...totals]
     .flatMap((spread) => [...wholes(spread), amount(-sumOf([...spread.parts.values()], Math.abs))])
     .reduce((most, figure) => Math.max(most, cellWidth('total', figure)), LEAST_FIGURE_WIDTH);
-  const words = people.flatMap((person) => personTag(person).shown.split(' '));
-  const wordWidth = Math.max(...words.map((word) => cellWidth('head', word)));
   const room = paper.width - LEAST_ITEM_WIDTH - currencies.length * figureWidth;
-  const wanted = Math.max(wordWidth, Math.floor(room / (people.length + 1)));
-  const personWidth = Math.max(figureWidth, Math.min(wanted, FULL_PERSON_WIDTH));
-  const isCut = people.length * personWidth > room;
-  const groups = isCut
-    ? groupsOf(people, Math.max(1, Math.floor((room - figureWidth) / personWidth)))
-    : [people];
+  const groups = personColumns(people, figureWidth, room);
+  const isCut = groups.length > 1;
   const title = receiptHeading(report, numbered);
 
   return groups.flatMap((group, at) => {
-    const others = people.filter((person) => !group.includes(person));
-    const holders = [...group.map((person) => [person]), ...(isCut ? [others] : [])];
+    const others = people.filter((person) => !group.some((one) => one.person === person));
+    const holders = [...group.map(({ person }) => [person]), ...(isCut ? [others] : [])];
     const toRow = (spread: Spread): TableRow => {
       const shares = holders.map((some) => {
         const held = some.flatMap(({ id }) => spread.parts.get(id) ?? []);
@@ -109,7 +114,7 @@ function receiptTables(report: Report, numbered: NumberedReceipt): Block[] {
         columns: [
           { title: 'Item', grow: 1 },
           ...currencies.map(({ currencyCode }) => ({ title: currencyCode, width: figureWidth })),
-          ...group.map((person) => ({ title: personTag(person), width: personWidth })),
+          ...group,
           ...(isCut ? [{ title: 'Others', width: figureWidth }] : []),
         ],
         rows: items.map(toRow),
