@@ -3,9 +3,9 @@ import { testServices } from '../support/services';
 import { sqlDatabase } from '../support/sql-database';
 
 export const FAULTS = ['a full disk', 'a kill'] as const;
-export type Fault = (typeof FAULTS)[number];
+type Fault = (typeof FAULTS)[number];
 
-export interface Call {
+interface Call {
   method: string;
   /** The URI, the SQL or the setting's key. */
   target: string;

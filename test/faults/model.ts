@@ -1,13 +1,13 @@
 // The rules once more, as plainly as they can be written, sharing no code with the app.
 
-export interface Item {
+interface Item {
   name: string;
   amount: number;
   /** By person's name. */
   weights: Record<string, number>;
 }
 
-export interface Charge {
+interface Charge {
   subtracts: boolean;
   isRate: boolean;
   isEqual: boolean;

@@ -11,9 +11,9 @@ import { edited, finalized, ledger, PEOPLE, receipt } from '../support/ledgers';
 import { testSession, type TestServices } from '../support/services';
 import { sourceBytes, sourceOf } from '../support/sources';
 
-export type Phone = Session & { services: TestServices };
+type Phone = Session & { services: TestServices };
 
-export interface WritingAction {
+interface WritingAction {
   /** What the phone holds and has open. The draft, unless given. */
   start?: Ledger;
   prepare?(phone: Phone): Promise<unknown>;

@@ -44,7 +44,7 @@ const mentions = ({ payments, lines, adjustments }: Receipt, personId: string) =
 const RECEIPTS_NAMED = 10;
 
 /** Why a person cannot be removed, or null if they can. */
-export function removalRefusal({ people, receipts }: Ledger, personId: string): string | null {
+function removalRefusal({ people, receipts }: Ledger, personId: string): string | null {
   const holding = receipts.flatMap((receipt, index) =>
     mentions(receipt, personId) ? [`${receiptNumber(index)} ${receiptName(receipt)}`] : [],
   );
