@@ -23,7 +23,7 @@ export interface TableRow {
 interface Table {
   columns: readonly TableColumn[];
   rows: readonly TableRow[];
-  /** The closing rows, which stay together and with the row above. */
+  /** The closing rows, which stay together and with the rows above. */
   totals?: readonly TableRow[];
   /** Names the table on the further pages that it runs to. */
   continued: Content;
@@ -57,7 +57,7 @@ export function table(paper: Paper, { columns, rows, totals = [], continued }: T
   const opens = (at: number) => at === 0 || spans(at - 1);
   // No row is left alone at either end of its group.
   const staysWithNext = (at: number) =>
-    at >= rows.length - 1 || spans(at) || (!spans(at + 1) && (opens(at) || spans(at + 2)));
+    at >= rows.length - 2 || spans(at) || (!spans(at + 1) && (opens(at) || spans(at + 2)));
 
   let headings = tableHeadings;
   const body = all.map(({ style, cells }, at): Block => {

@@ -1,4 +1,4 @@
-import { banner, gap, heading, row, sectionStart, type Block } from '../layout/blocks';
+import { banner, gap, heading, row, sectionStart, withNext, type Block } from '../layout/blocks';
 import { phrase, strong, typed, type Content } from '../layout/markup';
 import { table, type TableRow } from '../layout/table';
 import type { Report } from '../report';
@@ -7,6 +7,8 @@ import { namesOf } from './wording';
 
 export const NOTICE =
   'Tallyslip only organizes and calculates: this is arithmetic, not advice. It moves no money and gives no financial, tax, accounting or legal advice. Verify the sources and totals before relying on an export.';
+
+const GUIDE = 'Every figure can be worked out again by hand from these rules.';
 
 const TERM_WIDTH = 140;
 /** A longer list of names goes on in another row, so that no row outgrows a page. */
@@ -93,16 +95,12 @@ function leftovers(report: Report): Block[] {
 export function calculationNotes(report: Report): Block[] {
   const { paper } = report;
   const columns = [{ width: TERM_WIDTH }, { width: paper.width - TERM_WIDTH }];
+  const note = ([term = '', text = '']: Content[]) => row('roomy', columns, [strong(term), text]);
   return [
-    ...sectionStart(
-      paper,
-      'Calculation notes',
-      'Every figure can be worked out again by hand from these rules.',
-    ),
+    ...sectionStart(paper, 'Calculation notes', GUIDE),
     gap(8),
-    ...[...rules(report), ['Notice', NOTICE]].map(([term = '', text = '']) =>
-      row('roomy', columns, [strong(term), text]),
-    ),
+    ...rules(report).map(note).map(withNext),
+    note(['Notice', NOTICE]),
     ...leftovers(report),
   ];
 }

@@ -40,9 +40,6 @@ export const sourceFaults = (all: readonly Evidence[]): string[] =>
 
 const anchorOf = ({ number }: Evidence) => `source-${number}`;
 
-const hashOf = ({ receipt }: Evidence) =>
-  receipt.sourceSha256 ? `SHA-256\u00a0${receipt.sourceSha256}` : '';
-
 /** "3, 21–500": the source's pages that are not shown. */
 function pagesLeftOut({ receipt, pages }: Evidence): string {
   const fences = [0, ...pages.map(({ page }) => page), (receipt.sourcePages ?? 1) + 1];
@@ -59,17 +56,17 @@ function omission(evidence: Evidence): Content {
 }
 
 function whereabouts(evidence: Evidence): Content {
-  const { state, pages } = evidence;
+  const { receipt, state, pages } = evidence;
   const place = phrase`Page ${pageOf(anchorOf(evidence))}. ${omission(evidence)}`;
   return joined(
-    [strong(REMARKS[state]), pages.length > 0 ? place : '', muted(hashOf(evidence))],
+    [strong(REMARKS[state]), pages.length > 0 ? place : '', muted(receipt.sourceSha256 ?? '')],
     ' ',
   );
 }
 
 function appendix(report: Report, evidence: Evidence, pageHeight: number): Block[] {
   const { paper, money } = report;
-  const { sourcePages = 1, printedTotalMinor } = evidence.receipt;
+  const { sourceSha256, sourcePages = 1, printedTotalMinor } = evidence.receipt;
   const title = banner(
     paper,
     'heading',
@@ -81,7 +78,13 @@ function appendix(report: Report, evidence: Evidence, pageHeight: number): Block
     const place = sourcePages > 1 ? `Source page ${picture.page} of ${sourcePages}` : '';
     const caption = [
       { ...withNext(title), startsPage: true },
-      withNext(banner(paper, 'note', joined([hashOf(evidence), place, omission(evidence)], ' · '))),
+      withNext(
+        banner(
+          paper,
+          'note',
+          joined([`SHA-256 ${sourceSha256}`, place, omission(evidence)], ' · '),
+        ),
+      ),
       gap(10),
     ];
     const area = { width: paper.width, height: pageHeight - heightOf(caption) };
@@ -107,7 +110,7 @@ export function sourceAppendices(
       continued: name,
       columns: [
         { title: 'Receipt', grow: 1 },
-        { title: 'Source', grow: 3.2 },
+        { title: 'Source, and its SHA-256', grow: 3.2 },
       ],
       rows: all.map((evidence) => ({
         style: 'entry',
