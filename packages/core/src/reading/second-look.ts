@@ -25,6 +25,15 @@ function emptyCell(entries: readonly Entry[], at: number): Region[] {
   const { page = 1, corners } = box.line;
   const x = row[0]!.right;
   const rowsDown = (levelAt(x, row[0]!) - levelAt(x, model!.row[0]!)) / box.height;
+  const y = box.y + rowsDown * box.height;
+  const around = entries.slice(Math.max(0, at - 1), at + 2).flatMap((entry) => entry.row);
+  if (
+    clash(
+      around.filter((other) => Math.abs(other.y - y) < 0.5),
+      [box],
+    )
+  )
+    return [];
   const [u, v] = [across(corners), down(corners)];
   const moved = corners.map((point, corner) => {
     const wider = corner % 3 === 0 ? -0.25 : 0.05;

@@ -7,9 +7,11 @@ import type { ReadAdjustment, Reading, ReadLine } from '../types';
 import { labelOf, namesOf } from './names';
 import { itemReducedBy, itemWithDeposit, type Item } from './ties';
 
-function kindOf({ topic }: Entry, { role: { act, amount } }: Step): AdjustmentKind {
-  if (amount > 0)
-    return topic === 'tip' ? 'tip' : ['tax', 'includedTax', 'net'].includes(topic) ? 'tax' : 'fee';
+function kindOf(
+  { topic, wording: { cues } }: Entry,
+  { role: { act, amount } }: Step,
+): AdjustmentKind {
+  if (amount > 0) return cues.has('tax') ? 'tax' : cues.has('tip') ? 'tip' : 'fee';
   const refunded = act === 'charge' ? topic !== 'rounding' : topic === 'void';
   return refunded ? 'refund' : 'discount';
 }

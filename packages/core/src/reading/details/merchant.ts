@@ -1,6 +1,6 @@
 import type { Entry } from '../meaning/entry';
 import { LETTERS } from '../words/cues';
-import { ADDRESS, GREETING, NO_NAME, TRADE } from '../words/letterhead';
+import { ADDRESS, GREETING, NO_NAME, TRADE, WEBSITE } from '../words/letterhead';
 
 const HEAD_ROWS = 20;
 const FOOT_ROWS = 30;
@@ -8,18 +8,25 @@ const FOOT_ROWS = 30;
 const PLAUSIBLE = 3;
 const NOT_LETTERS = new RegExp(`[^${LETTERS}]+`, 'g');
 /** A branch number, a registration number or a heading after the name. */
-const SUFFIX = /\s*(\([\d-]+\w?\)|#\s?\d+.*|\d{5}.*|(tax )?(invoice|receipt))$/i;
+const SUFFIX = /\s*(\([\d-]+\w?\)|#\s?\d+.*|\d{5}.*|(tax )?(invoice|receipt)|\b(phone|tel)\b.*)$/i;
 const EDGES = /^[\s*=~:!.,#-]+|[\s*=~:!,/(-]+$/g;
 
-const nameIn = (text: string) =>
-  text.replace(GREETING, '').replace(/\s+/g, ' ').replace(SUFFIX, '').replace(EDGES, '');
+function nameIn(text: string): string {
+  const [first, ...beside] = text.replace(GREETING, '').replace(SUFFIX, '').split('  ');
+  const name = [first, ...beside.filter((box) => !NO_NAME.test(box))].join(' ');
+  return name.replace(/\s+/g, ' ').replace(EDGES, '');
+}
+
 const lettersOf = (text: string) => text.replace(NOT_LETTERS, '').toLowerCase();
 
 function looksLikeName(name: string): boolean {
-  return lettersOf(name).length >= Math.max(2, name.length / 2) && !NO_NAME.test(name);
+  const isAddress = ADDRESS.test(name) && !TRADE.test(name);
+  return (
+    lettersOf(name).length >= Math.max(2, name.length / 2) && !NO_NAME.test(name) && !isAddress
+  );
 }
 
-/** A name is large, near the top, above the address, tells its trade, and is printed again below. */
+/** A name is large, near the top and above the address, tells its trade, and is printed again below. */
 function scoreOf(
   name: string,
   at: number,
@@ -30,22 +37,21 @@ function scoreOf(
   const height = Math.max(...row.map((box) => box.height));
   const confidence = Math.max(...row.map(({ line }) => line.confidence));
   const start = lettersOf(name).slice(0, 6);
+  const isRepeated = (other: string, row: number) =>
+    row !== at && other.includes(start) && !ADDRESS.test(entries[row]!.text);
   const signs: [holds: boolean, weight: number][] = [
-    [GREETING.test(text), 1.5],
+    [GREETING.test(text) || entries[at - 1]?.text.replace(GREETING, '') === '', 2.5],
     [TRADE.test(name), 1],
-    [ADDRESS.test(entries[at + 1]?.text ?? ''), 0.5],
-    [
-      start.length > 3 &&
-        texts.some(
-          (other, row) => row !== at && other.includes(start) && !ADDRESS.test(entries[row]!.text),
-        ),
-      0.7,
-    ],
+    [start.length > 3 && texts.some(isRepeated), 0.7],
     [start.length < 4, -1],
-    [ADDRESS.test(text) && !TRADE.test(name), -2.5],
+    [/!$|^[a-z]+ [a-z ]+$/.test(text), -1],
+    [
+      entries.slice(0, at).some((above) => above.wording.letters > 5 && ADDRESS.test(above.text)),
+      -0.5,
+    ],
   ];
   const evidence = signs.reduce((sum, [holds, weight]) => sum + (holds ? weight : 0), 0);
-  return Math.min(height, 2) + 4 * confidence - 0.25 * Math.min(at, 6) + evidence;
+  return 0.8 * Math.min(height, 2) + 4.2 * confidence - 0.35 * Math.min(at, 5) + evidence;
 }
 
 /** "Luigi" above "Pizza Kitchen" is one name. */
@@ -69,5 +75,12 @@ export function merchantOf(all: readonly Entry[], firstItem: number): string | n
   });
   const scores = names.map((name, at) => (name ? scoreOf(name, at, entries, texts) : 0));
   const at = scores.indexOf(Math.max(PLAUSIBLE, ...scores));
-  return joined(names[at], names[at + 1]) ?? joined(names[at - 1], names[at]) ?? names[at] ?? null;
+  const site = entries.map(({ text }) => WEBSITE.exec(text)?.[1]).find(Boolean);
+  return (
+    joined(names[at], names[at + 1]) ??
+    joined(names[at - 1], names[at]) ??
+    names[at] ??
+    site ??
+    null
+  );
 }

@@ -11,7 +11,8 @@ export type Part = (typeof PARTS)[number];
 /** A cost is surprise: 0 for what the row says, about 6 for what it gives no sign of. */
 export const NEVER = 9;
 
-const PLAIN = { item: 0, subtotal: 2, charge: 2.5, total: 4, reduction: 4, note: 6.5 };
+// One wrong digit often equals another item's price, so an item is never dropped to fit the sum.
+const PLAIN = { item: 0, subtotal: 2, charge: 1.8, total: 4, reduction: 4, note: 8.5 };
 
 const BY_TOPIC: Record<Topic, Partial<Record<Act, number>>> = {
   plain: PLAIN,
@@ -37,7 +38,7 @@ const BY_TOPIC: Record<Topic, Partial<Record<Act, number>>> = {
 };
 
 const BY_PART: Record<Act, Partial<Record<Part, number>>> = {
-  item: { subtotalled: 3, charges: 4, paid: 3 },
+  item: { subtotalled: 3, charges: 4, paid: 4.5 },
   reduction: { head: 2, paid: 3 },
   charge: { head: Infinity, paid: 3 },
   subtotal: { head: Infinity, charges: 1 },
@@ -66,7 +67,7 @@ export function costOfPlace(act: Act, { topic, price }: Entry, part: Part): numb
     (part === 'head' || part === 'items') &&
     (topic === 'plain' || topic === 'department') &&
     (price?.minor ?? 0) >= 0;
-  return (BY_PART[act][part] ?? 0) + (isUnannounced ? 4 : 0);
+  return (BY_PART[act][part] ?? 0) + (isUnannounced ? 4.7 : 0);
 }
 
 export function partAfter(act: Act, entry: Entry, part: Part): Part {

@@ -74,7 +74,11 @@ export function entryOf(row: Row, notation: Notation, others: OtherReadings): En
     ...misreadingsOf(other, notation).map((figure) => ({ ...figure, cost: figure.cost + 0.5 })),
   ];
   const figures = figuresIn(text, notation);
-  const last = figures.at(-1) ?? misreadings.find(({ cost }) => cost <= SLIGHT_SLIP);
+  const last =
+    figures.at(-1) ??
+    misreadings.find(
+      ({ cost }) => cost <= (wording.purity > 0.8 && !/\d:\d/.test(text) ? 1 : SLIGHT_SLIP),
+    );
   const isPrepaid =
     wording.phrase === 'deposit' &&
     wording.purity > 0.8 &&
@@ -82,7 +86,7 @@ export function entryOf(row: Row, notation: Notation, others: OtherReadings): En
   const topic = isPrepaid ? 'tender' : topicOf(wording);
   const isPrice =
     last &&
-    (wording.purity > 0.5 || !SENTENCE.test(text.slice(last.end))) &&
+    (wording.purity > 0.5 || !SENTENCE.test(text.slice(last.end).split('  ')[0]!)) &&
     (wording.purity > 0.8 || !row[0]!.line.corners || standsOut(text, last, notation));
   return {
     row,

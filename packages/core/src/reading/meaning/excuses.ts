@@ -46,6 +46,7 @@ export function excuseOf(entries: readonly Entry[], at: number, { ceiling }: Lan
     [topic === 'plain' && minor > ceiling, 1, 'too large'],
     [!inColumn && !says(entry, 'total', 'subtotal'), 1.5, 'off the column'],
     [/^ ?\)/.test(text.slice(end)), 1.5, 'in brackets'],
+    [entry.wording.letters < 3 || figures.length === 0, 5, null],
     [minor < 0, 3, 'negative'],
     [above?.price?.minor === minor, 3, `again as ${text.slice(0, start)}`],
   ];

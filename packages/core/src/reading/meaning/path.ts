@@ -19,6 +19,8 @@ export interface Path {
   /** The sum at the last subtotal: a bill may have one for each seat or department. */
   checked: Minor;
   charges: Minor;
+  /** How many rows make the sum. */
+  terms: number;
   /** What the last row of each sort was taken for, latest first. */
   habits: readonly { sort: string; act: Act }[];
   step: Step | null;
@@ -31,6 +33,7 @@ export const START: Path = {
   sum: 0,
   checked: 0,
   charges: 0,
+  terms: 0,
   habits: [],
   step: null,
   previous: null,
@@ -40,6 +43,8 @@ const HABITS_KEPT = 8;
 const CHANGE_OF_HABIT = 0.5;
 
 export const isCheck = (act: Act) => act === 'subtotal' || act === 'total';
+
+export const isCounted = (act: Act) => act !== 'note' && !isCheck(act);
 
 export function shortfall({ sum, checked, charges }: Path, { act, amount }: Role): Minor {
   const isPartial = act === 'subtotal' && (amount === sum - checked || amount === sum - charges);
@@ -51,14 +56,21 @@ const habitOf = ({ habits }: Path, sort: string | null) =>
 
 export function costOfStep(
   path: Path,
-  { act, cost, slip }: Role,
+  { act, amount, cost, slip }: Role,
   entry: Entry,
-  { sort, isEcho }: Choice,
+  { sort, isEcho, percent }: Choice,
 ): number {
   if (isEcho && act === 'note' && path.part === 'head') return 0;
+  // Whatever its name, a row that is the printed rate of the sum so far is a charge.
+  if (percent > 0 && amount > 0 && Math.abs(percent * path.sum - 100 * amount) < 100) {
+    if (act === 'charge') return slip;
+    if (act === 'item') return slip + Math.max(cost, 3);
+  }
   const habit = isCheck(act) ? undefined : habitOf(path, sort);
   const surprise = habit === act ? 0 : cost + (habit ? CHANGE_OF_HABIT : 0);
-  return surprise + slip + costOfPlace(act, entry, path.part);
+  // An unsigned amount that equals the sum restates it, rather than cancels it.
+  const cancels = act === 'reduction' && cost > 2 && path.sum + amount <= 0;
+  return cancels ? Infinity : surprise + slip + costOfPlace(act, entry, path.part);
 }
 
 export function extend(
@@ -78,6 +90,7 @@ export function extend(
     sum,
     checked: isCheck(act) ? sum : path.checked,
     charges: path.charges + (act === 'charge' ? amount : 0),
+    terms: path.terms + Number(isCounted(act)),
     habits: isNews ? [{ sort, act }, ...path.habits.slice(0, HABITS_KEPT)] : path.habits,
     step,
     previous: path,

@@ -1,4 +1,5 @@
 import type { Minor } from '../../model/types';
+import { percentIn } from '../words/figures';
 import { costOfAct, NEVER, type Act } from './costs';
 import { says, type Entry } from './entry';
 import { excuseOf } from './excuses';
@@ -20,6 +21,8 @@ export interface Choice {
   sort: string | null;
   /** The row repeats the total, which before the first item means nothing. */
   isEcho: boolean;
+  /** The rate printed on a row with no keyword, or 0. */
+  percent: number;
 }
 
 const COUNTING: readonly Act[] = ['item', 'reduction', 'charge', 'subtotal', 'total'];
@@ -82,5 +85,5 @@ export function choiceAt(
   if (at === landmarks.firstPriceAt && printed > 0 && isTipped()) {
     roles.push({ act: 'item', amount: printed, cost: 1, slip: 0 });
   }
-  return { roles, sort, isEcho };
+  return { roles, sort, isEcho, percent: says(entry) ? 0 : percentIn(entry.text) };
 }

@@ -1,9 +1,11 @@
 import { PARTS } from './costs';
+import { costOfEnding } from './ending';
 import type { Entry } from './entry';
 import {
   costOfStep,
   extend,
   isCheck,
+  isCounted,
   shortfall,
   START,
   stepsOf,
@@ -11,7 +13,7 @@ import {
   type Step,
 } from './path';
 import { choiceAt, type Choice, type Role } from './roles';
-import { costOfEnding, landmarksOf } from './totals';
+import { landmarksOf } from './totals';
 
 export interface Solution {
   cost: number;
@@ -40,7 +42,9 @@ function* advance(paths: readonly Path[], at: number, entry: Entry, choice: Choi
   for (const role of choice.roles) {
     // Only what was plainly printed may stand as a sum that nothing confirms.
     const mayBeUnmet =
-      role.amount === entry.price?.minor && (role.act !== 'total' || entry.certainty >= 0.2);
+      role.slip === 0 &&
+      role.amount === entry.figures.at(-1)?.minor &&
+      (role.act !== 'total' || entry.certainty >= 0.2);
     for (const path of paths) {
       const shortBy = shortfall(path, role);
       if (shortBy !== 0 && !(mayBeUnmet && path === leader)) continue;
@@ -50,6 +54,23 @@ function* advance(paths: readonly Path[], at: number, entry: Entry, choice: Choi
       yield extend(path, { at, role, shortBy }, cost + givingUp, entry, choice.sort);
     }
   }
+}
+
+/** Some tills add the tax unseen, and print it only under the total. */
+function withTaxFromBelow(steps: Step[], entries: readonly Entry[]): Step[] {
+  const unmet = steps.find(({ shortBy }) => shortBy > 0);
+  if (!unmet) return steps;
+  const at = entries.findIndex(
+    ({ price, wording }, row) =>
+      row > steps.at(-1)!.at && wording.cues.has('tax') && price?.minor === unmet.shortBy,
+  );
+  if (at < 0) return steps;
+  const tax: Step = {
+    at,
+    role: { act: 'charge', amount: unmet.shortBy, cost: 0, slip: 0 },
+    shortBy: 0,
+  };
+  return steps.flatMap((step) => (step === unmet ? [tax, { ...step, shortBy: 0 }] : step));
 }
 
 /** A beam search, row by row, for the least surprising roles that make the receipt add up. */
@@ -71,17 +92,20 @@ export function solve(entries: readonly Entry[]): Solution {
     const cheapest = new Map<number, Path>();
     for (const path of advance(paths, at, entry, choice)) {
       const state = path.sum * PARTS.length + PARTS.indexOf(path.part);
-      if (path.step!.role.act === 'total') finish(path, costOfEnding(entries, at, path.sum));
+      if (path.step!.role.act === 'total') finish(path, costOfEnding(entries, at, path));
       else if (path.cost < (cheapest.get(state)?.cost ?? Infinity)) cheapest.set(state, path);
     }
     paths = [...cheapest.values()].sort((a, b) => a.cost - b.cost).slice(0, BEAM);
   }
 
   const { total, totalAt: at } = landmarks;
-  for (const path of paths.filter(({ sum }) => sum === total)) {
+  for (const path of paths.filter(
+    (path) =>
+      path.sum === total && stepsOf(path).some((step) => step.at > at && isCounted(step.role.act)),
+  )) {
     const role: Role = { act: 'total', amount: path.sum, cost: TOTAL_ABOVE, slip: 0 };
     finish(extend(path, { at, role, shortBy: 0 }, path.cost, entries[at]!, null), TOTAL_ABOVE);
   }
   finish(paths[0]!, GIVING_UP.noTotal + (total === undefined ? 0 : CREDIBLE));
-  return { cost: best.cost, steps: stepsOf(best) };
+  return { cost: best.cost, steps: withTaxFromBelow(stepsOf(best), entries) };
 }

@@ -16,7 +16,9 @@ const WORD = new RegExp(`[${IDEOGRAPHS}]|[a-z\\u0370-\\u1fff\\uac00-\\ud7af]+`, 
 
 /** A shorter keyword counts only as a whole word, spelled right. */
 const DISTINCT_LENGTH = 5;
-const OFTEN_JOINED = /^(tax|mwst|cash|visa|tend|due)$/;
+/** Too short to be found misread among other words, but a tax taken for an item would add up. */
+const MISREAD_TAX = /^(ta[^x]?|t[^a]x|[^t]?ax|txt[^i]?|t[^x]ti|tx[^t]i)$/;
+const OFTEN_JOINED = /^(tax|gst|mwst|cash|visa|tend|due)$/;
 
 /** Words without case or accents, and with the characters that recognizers confuse made one. */
 const wordsOf = (text: string): string[] =>
@@ -60,6 +62,8 @@ const misreadKeyword = (word: string) =>
 export function wordingOf(text: string): Wording {
   const words = wordsOf(text);
   const letters = words.join('');
+  if (MISREAD_TAX.test(letters))
+    return { cues: new Set(['tax']), phrase: letters, purity: 0.55, letters: letters.length };
   const wordAt = new Map<number, number>([[letters.length, words.length]]);
   words.reduce((start, word, index) => (wordAt.set(start, index), start + word.length), 0);
 

@@ -18,7 +18,7 @@ export interface Figure {
 }
 
 const NUMBER = /[.,]?\d+(?:[.,']\d+)*/g;
-const MEASURE = /^ ?(%|(kg|lbs?|[1i]b|oz|ml|cl|ltr?|gal|[ap]m)\b)|^[/:-]\d|^ \d\d?:\d\d/i;
+const MEASURE = /^ ?(%|(kg|lbs?|[1i]b|oz|ml|cl|ltr?|gal|[ap]m)\b)|^[/:-]\d(?!b)|^ \d\d?:\d\d/i;
 const MINUS_BEFORE = /(^|[^-\d])- ?(([$€£¥]|R[Mp]\.?) ?)?$|(^| {2})- {2}$/;
 const MINUS_AFTER = /^ ?€?-(?![-\d]| ?[a-z]{3})|^ ?CR\b/i;
 const LOOKS_LIKE: Record<string, string> = {
@@ -112,14 +112,15 @@ export const SLIGHT_SLIP = 0.3;
 /** How recognizers garble a price at the end of a row, and how far-fetched each repair is. */
 const SLIPS_WITH_CENTS: readonly Slip[] = [
   // A tax code, or a currency sign, read as more digits.
-  [/([.,]\d\d)\d\d?( ?[^\d\s%]?)$/, '$1$2', SLIGHT_SLIP],
+  [/([.,]\d\d)\d( ?[^\d\s%]?)$/, '$1$2', SLIGHT_SLIP],
+  [/([.,]\d\d)\d\d$/, '$1', 1],
   // A last zero left off.
   [/((?:^|[ $])\d{1,3}[.,]\d)( [A-Z])?$/, '$10$2', SLIGHT_SLIP],
   // Two columns run together.
   [/([.,]\d\d)(\d+[.,]\d\d\D{0,3})$/, '$1 $2', SLIGHT_SLIP],
   // The decimal mark read as another sign, or lost.
   [/(\d)[ :;'-]{1,2}(\d\d\D{0,3})$/, '$1.$2', 1],
-  [/((?:^|[ $])\d{0,3})(\d\d ?\D?)$/, '$1.$2', 1.5],
+  [/((?:^|[ $])\d{0,3})(\d\d *\D{0,2})$/, '$1.$2', 1.5],
   // A whole price among prices with decimals.
   [/((?:^| {2}|[$€£])\d{1,4})( ?[A-Z€]?)$/, '$1.00$2', 3],
 ];

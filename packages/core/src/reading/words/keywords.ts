@@ -49,7 +49,8 @@ export const KEYWORDS: Record<string, Partial<Record<Cue, string>>> = {
     tender:
       'cash, card, visa, mastercard, master, maestro, amex, american express, discover, debit, credit, eftpos, interac, paypal, tender, tend, tendered, payment, paid, received, gift card, gift voucher, gift certificate, contactless',
     voucher: 'voucher',
-    department: 'food, beverage, beverages, bev, drinks, liquor, alcohol, wine, beer, spirits',
+    department:
+      'food, beverage, beverages, bev, drinks, liquor, alcohol, wine, beer, spirits, bar subtotal, bar total',
     prepaid: 'prepaid, prepayment, advance, deposit paid, down payment',
     change: 'change, change due, cash back',
     count: 'items, item count, qty, quantity, sold',
@@ -81,7 +82,7 @@ export const KEYWORDS: Record<string, Partial<Record<Cue, string>>> = {
     aside: 'punkte, normalpreis, statt, kurs, übertrag',
   },
   french: {
-    total: 'montant, ttc, total ttc',
+    total: 'montant, somme, ttc, total ttc',
     due: 'à payer, net à payer, reste à payer, solde',
     subtotal: 'sous total',
     tax: 'tva, taxe, tps, tvq',
