@@ -30,6 +30,7 @@ test('offers three files, and leaves nothing behind', async () => {
     'text/csv',
     'application/json',
   ]);
+  expect([...phone.shared[0][1].bytes.subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
   expect(await cache()).toEqual([]);
 });
 

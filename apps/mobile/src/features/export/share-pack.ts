@@ -10,6 +10,7 @@ import {
   type Evidence,
   type Report,
 } from '@tallyslip/core/report';
+import { strToU8 } from 'fflate';
 import pLimit from 'p-limit';
 import type { SharedFile } from '@/platform/services';
 import { shareFromOutbox } from '@/storage/outbox';
@@ -94,7 +95,8 @@ export async function sharePack(
   return share(services, controls, async (job, uriFor) => {
     async function writeText(extension: string, mime: string, text: string) {
       const uri = uriFor(fileName(report, extension));
-      await services.files.write(uri, text);
+      // As bytes, since a native string may drop the CSV's byte-order mark.
+      await services.files.write(uri, strToU8(text));
       return { uri, mime };
     }
     const written = pdf ? await writePdfs(job, uriFor, report, choices) : [];
