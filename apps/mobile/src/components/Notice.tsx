@@ -4,6 +4,7 @@ import { radius, space, useColors } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
 
 const TONES = {
   neutral: { ground: 'sunken', ink: 'muted', icon: 'info' },
@@ -21,14 +22,13 @@ interface Toned {
 export function Notice(props: Toned & { message: string; children?: ReactNode }) {
   const { tone = 'neutral', icon = TONES[tone].icon, message, children } = props;
   const { ground, ink } = TONES[tone];
+  useAnnouncement(message);
   const backgroundColor = useColors()[ground];
   return (
     <View style={[styles.notice, !!children && styles.withActions, { backgroundColor }]}>
       <Icon name={icon} size={18} color={ink} />
       <Column fill>
-        <Text variant="detail" aria-live="polite">
-          {message}
-        </Text>
+        <Text variant="detail">{message}</Text>
         {!!children && (
           <Row wrap style={styles.actions}>
             {children}

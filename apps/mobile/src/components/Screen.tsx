@@ -1,10 +1,10 @@
-import { router, useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, space, themedStyles } from '@/theme';
 import { IconButton } from './Button';
 import { Column } from './layout';
+import { useGoBack } from './leaving';
 import { Text } from './Text';
 
 interface Props {
@@ -24,12 +24,7 @@ interface Props {
 export function Screen({ title, subtitle, titleField, isHome, actions, footer, children }: Props) {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const navigation = useNavigation();
-  const goBack = () => {
-    if (!navigation.isFocused()) return;
-    if (navigation.canGoBack()) navigation.goBack();
-    else router.replace('/');
-  };
+  const goBack = useGoBack();
 
   return (
     <KeyboardAvoidingView

@@ -4,7 +4,6 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
-import { useNavigation } from 'expo-router';
 import { createContext, use, useMemo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,7 +11,7 @@ import { useServices } from '@/state/hooks';
 import { CONTENT_WIDTH, radius, space, themedStyles } from '@/theme';
 import { IconButton } from './Button';
 import { Column, Row } from './layout';
-import { useClose, useDiscardQuestion } from './leaving';
+import { useClose, useDiscardQuestion, useGoBack } from './leaving';
 import { Text } from './Text';
 import { InputContext } from './TextField';
 import { useSize } from './use-size';
@@ -73,12 +72,11 @@ export function Sheet(props: Props) {
   const { title, footer, hasUnsavedInput = false, children } = props;
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const navigation = useNavigation();
   const close = useClose();
   const { size: footerSize, onLayout: measureFooter } = useSize();
   const { SheetInput } = useServices();
   const input = useMemo(() => ({ Input: SheetInput }), [SheetInput]);
-  const dismiss = () => navigation.isFocused() && navigation.goBack();
+  const dismiss = useGoBack();
   useDiscardQuestion(hasUnsavedInput);
 
   return (

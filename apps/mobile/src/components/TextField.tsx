@@ -6,11 +6,13 @@ import { Icon, type IconName } from './Icon';
 import { Column } from './layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { useAnnouncement } from './use-announcement';
 
 /** A sheet provides the input that lifts it above the keyboard. */
 export const InputContext = createContext<{ Input: Services['SheetInput'] }>({ Input: TextInput });
 
 export function FieldError({ message }: { message: string | undefined }) {
+  useAnnouncement(message);
   return message ? (
     <Text role="alert" variant="detail" color="danger">
       {message}

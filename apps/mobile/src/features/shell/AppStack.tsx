@@ -14,7 +14,12 @@ export function AppStack() {
               animation: 'fade',
               contentStyle: { backgroundColor: 'transparent' },
             }
-          : { headerShown: false, animation: reducedMotion ? 'fade' : 'default' }
+          : {
+              headerShown: false,
+              animation: reducedMotion ? 'fade' : 'default',
+              // Otherwise dragging the photo to the right would leave the screen on iOS.
+              fullScreenGestureEnabled: false,
+            }
       }
     />
   );

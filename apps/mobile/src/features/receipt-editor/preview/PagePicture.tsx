@@ -40,12 +40,12 @@ export function PagePicture({ uri, size, lines, selectedId }: Props) {
   const styles = useStyles();
   return (
     <>
-      {/* Without "scale", Android would decode it at this small size and blur it when zoomed. */}
+      {/* Without "none", Android would decode it at this small size and blur it when zoomed. */}
       <Image
         accessible
         aria-label="The receipt’s source"
         source={{ uri }}
-        resizeMethod="scale"
+        resizeMethod="none"
         style={size}
       />
       {lines.map((line) => {

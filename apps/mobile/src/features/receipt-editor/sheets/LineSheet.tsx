@@ -31,7 +31,7 @@ import type { Scoped } from '../receipt-scope';
 import { lineEntry, lineRules, lineValues, type LineValues } from './line-form';
 import { AmountChecklist, PeopleChecklist, WeightStepper } from './ShareRows';
 import { SharesSheet } from './SharesSheet';
-import { forPeople, remainderText, type TypedShares } from './typed-shares';
+import { forPeople, remainderText, typedMagnitude, type TypedShares } from './typed-shares';
 
 const MODE_NAMES = { equal: 'Equal', customWeight: 'Weights', customAmount: 'Amounts' };
 const KEEP_KEYBOARD = { submitBehavior: 'submit', blurOnSubmit: false } as const;
@@ -109,6 +109,9 @@ function LineForm({ scope, line }: Scoped & { line: Line | undefined }) {
         setLastAdded(`Added ${lineName(entry)}, ${format(entry.amountMinor)}.`);
       else form.set(values);
     });
+  // A pasted minus is dropped, or the switch could not turn a refund back into a charge.
+  const setRefund = (isRefund: boolean) =>
+    form.set({ isRefund, ...(split && { amount: typedMagnitude(split.amountMinor, scope) }) });
   const isFinished = !!lastAdded && !form.isDirty;
 
   return (
@@ -177,7 +180,7 @@ function LineForm({ scope, line }: Scoped & { line: Line | undefined }) {
             label="Refund line"
             detail="Subtracts from the total"
             value={form.values.isRefund || (split?.amountMinor ?? 0) < 0}
-            onChange={(isRefund) => form.set({ isRefund })}
+            onChange={setRefund}
           />
         )}
       </View>
