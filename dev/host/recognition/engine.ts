@@ -1,9 +1,9 @@
 import type { Crop, Engine, Steps } from '@tallyslip/ocr';
+import { preparedWeights } from '@tallyslip/ocr/weights';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 import { countPages, pagePixels } from './pages';
 import { bestClasses, byteMap, cropTensor, DETECTION, RECOGNITION } from './tensors';
 import type { Pixels, Scaling } from './tensors';
-import { readWeights } from './weights';
 
 async function loadNetwork(weights: Uint8Array, scaling: Scaling, threads: number) {
   const session = await InferenceSession.create(weights, { intraOpNumThreads: threads });
@@ -16,8 +16,8 @@ async function loadNetwork(weights: Uint8Array, scaling: Scaling, threads: numbe
 
 /** The engine that Android has in Kotlin, on the same weights. */
 export async function loadEngine(threads: number): Promise<Engine> {
-  const detection = await loadNetwork(await readWeights('detection'), DETECTION, threads);
-  const recognition = await loadNetwork(await readWeights('recognition'), RECOGNITION, threads);
+  const detection = await loadNetwork(await preparedWeights('detection'), DETECTION, threads);
+  const recognition = await loadNetwork(await preparedWeights('recognition'), RECOGNITION, threads);
   const pages = new Map<number, Pixels>();
   let lastId = 0;
 
@@ -28,7 +28,7 @@ export async function loadEngine(threads: number): Promise<Engine> {
   }
 
   return {
-    alphabet: async () => (await readWeights('alphabet')).toString(),
+    alphabet: async () => new TextDecoder().decode(await preparedWeights('alphabet')),
     countPages,
     async openPage(path, page, maxPixels) {
       const pixels = await pagePixels(path, page, maxPixels);

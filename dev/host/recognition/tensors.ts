@@ -74,12 +74,16 @@ export function bestClasses(probabilities: Float32Array, classCount: number): St
   const scores: number[] = [];
   const spaces: number[] = [];
   for (let start = 0; start < probabilities.length; start += classCount) {
-    let best = start;
-    for (let at = start + 1; at < start + classCount; at++) {
-      if (probabilities[at]! > probabilities[best]!) best = at;
+    let best = 0;
+    let score = 0;
+    // They sum to 1, so nothing beats more than a half.
+    for (let found = 0; found < classCount && score <= 0.5; found++) {
+      if (probabilities[start + found]! <= score) continue;
+      best = found;
+      score = probabilities[start + found]!;
     }
-    classes.push(best - start);
-    scores.push(probabilities[best]!);
+    classes.push(best);
+    scores.push(score);
     spaces.push(probabilities[start + classCount - 1]!);
   }
   return { classes, scores, spaces };

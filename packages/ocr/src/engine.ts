@@ -47,7 +47,7 @@ export interface Engine {
    * The crop's sides are multiples of 32.
    */
   detect(pageId: number, crop: Crop): Promise<Uint8Array>;
-  /** Each crop is 48 high, and is run alone at its own width. */
+  /** Each crop is run alone, at its own size. */
   recognize(pageId: number, crops: readonly Crop[]): Promise<Steps[]>;
   closePage(pageId: number): Promise<void>;
 }

@@ -11,7 +11,6 @@ const MOST_ENLARGEMENT = 3;
 /** In the map's pixels. Below this height rows run together and short texts go missing. */
 const LEAST_TEXT_HEIGHT = 13;
 const GOOD_TEXT_HEIGHT = 20;
-const TALL = 1;
 const MOST_SLANT = Math.PI / 12;
 
 /** The whole sheet. A long one that lies on its side is stood up, since windows go downwards. */
@@ -35,7 +34,7 @@ export async function findText(sheet: Sheet): Promise<Box[]> {
   const whole = wholeOf(sheet);
   const shortSide = Math.min(whole.width, whole.height);
   const scale = bounded(Math.max(scaleTo(SURVEY_PIXELS, whole), SURVEY_WIDTH / shortSide), whole);
-  const boxes = await detectIn(sheet, whole, scale / TALL, scale * TALL);
+  const boxes = await detectIn(sheet, whole, scale);
   const textHeight = textHeightOf(boxes);
   if (textHeight === undefined) return [];
 
@@ -46,6 +45,5 @@ export async function findText(sheet: Sheet): Promise<Box[]> {
   const text = boxAround(boxes.flatMap(cornersOf), angle);
   const margins = 6 * textHeight;
   const area = { ...text, width: text.width + margins, height: text.height + margins };
-  const closer = bounded(GOOD_TEXT_HEIGHT / textHeight, area);
-  return detectIn(sheet, area, closer / TALL, closer * TALL);
+  return detectIn(sheet, area, bounded(GOOD_TEXT_HEIGHT / textHeight, area));
 }

@@ -9,6 +9,8 @@ const LEAST_PROBABILITY = 0.5;
 const LONG = 4;
 /** The network shrinks each text by about this many times its area over its perimeter. */
 const GROWTH = 1.5;
+/** More at the ends, where it overlooks the dot of ".50" or a minus. */
+const END_ROOM = 1.4;
 
 const areaOf = (blob: Blob) => sumOf(blob, ({ start, end }) => end - start);
 
@@ -46,7 +48,7 @@ function coreOf(blob: Blob, angle: number): Box {
 function grown(core: Box, area: number): Box {
   const thickness = area / core.width;
   const margins = (GROWTH * area) / (core.width + thickness);
-  return { ...core, width: core.width + margins, height: core.height + margins };
+  return { ...core, width: core.width + END_ROOM * margins, height: core.height + margins };
 }
 
 /** The same axis as `angle`, pointing the way of `towards`. */
