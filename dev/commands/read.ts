@@ -1,3 +1,4 @@
+import { Console } from 'node:console';
 import { parseArgs } from 'node:util';
 import { currencyOf, dayOf, ensure } from '@tallyslip/core';
 import { readSource } from '@tallyslip/core/reading';
@@ -5,6 +6,9 @@ import { loadRecognizer } from '../host/recognition';
 import { givenPath, LOCALE_OPTION, localeOf } from './options';
 
 const USAGE = 'Usage: npm run -s read -- --currency USD [--locale en-US] FILE...';
+
+// The HEIC decoder logs its faults, and standard output is for readings alone.
+globalThis.console = new Console(process.stderr);
 
 function report(message: string) {
   console.error(message);
@@ -28,7 +32,8 @@ async function main() {
     try {
       const start = performance.now();
       const { text, ...reading } = await readSource(recognizer, givenPath(file), context);
-      console.log(JSON.stringify({ file, ms: Math.round(performance.now() - start), ...reading }));
+      const ms = Math.round(performance.now() - start);
+      process.stdout.write(`${JSON.stringify({ file, ms, ...reading })}\n`);
     } catch (error) {
       report(`${file}: ${(error as Error).message}`);
     }
