@@ -32,7 +32,7 @@ function sortOf(entry: Entry): string | null {
 }
 
 /** What it costs to leave a priced row out of the sum, and the sort of row that this makes it. */
-export function excuseOf(entries: readonly Entry[], at: number, { ceiling }: Landmarks) {
+export function excuseOf(entries: readonly Entry[], at: number, { ceiling, total }: Landmarks) {
   const [above, entry, below] = [entries[at - 1], entries[at]!, entries[at + 1]];
   const { text, figures, topic, inColumn } = entry;
   const { minor, start, end } = entry.price!;
@@ -42,6 +42,7 @@ export function excuseOf(entries: readonly Entry[], at: number, { ceiling }: Lan
     [true, costOfAct('note', entry), sortOf(entry)],
     [isUnit, isRate || !inColumn ? 0 : 3, 'unit price'],
     [isRate, inColumn ? 1.5 : 0, 'rate'],
+    [says(entry, 'subtotal') && below?.topic === 'tax' && minor + (below.price?.minor ?? NaN) === total, 2, 'net'],
     [isTaxTable(entry), 1, 'tax table'],
     [topic === 'plain' && minor > ceiling, 1, 'too large'],
     [!inColumn && !says(entry, 'total', 'subtotal'), 1.5, 'off the column'],

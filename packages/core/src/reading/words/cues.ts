@@ -28,7 +28,7 @@ const wordsOf = (text: string): string[] =>
     .replace(/([a-z]{2})([A-Z])/g, '$1 $2')
     .toLowerCase()
     .replace(/([a-z])0(?=[a-z])/g, '$1o')
-    .replace(/([ab])1(?!\d)|l/g, '$1i')
+    .replace(/([tb]a|b)1(?!\d)|l/g, '$1i')
     .match(WORD) ?? [];
 
 const CUE_OF = new Map(
