@@ -8,7 +8,6 @@ import { rowsOf } from './layout/rows';
 import { doubtfulRows } from './meaning/doubts';
 import { entriesOf } from './meaning/entries';
 import { textOf, type Entry, type OtherReadings } from './meaning/entry';
-import { addsUp } from './meaning/path';
 import { solve, type Solution } from './meaning/search';
 import type { Reading, ReadingContext, Recognition, RecognizedLine } from './types';
 import { notationOf } from './words/figures';
@@ -18,13 +17,10 @@ export interface Analysis extends Solution {
   foreign: Currency | null;
 }
 
-/** A reading that costs no more than this needs no second opinion. */
-export const CONVINCING = 4;
-
-/** Where a fold leaves each price beside the wrong name, the column is tried this many rows off. */
-const SHIFTS = [0.6, -0.6, 1.1, -1.1];
-const SHIFT_COST = 2.5;
-const MOST_SHIFTED = 7;
+/** How many rows a price may sit off its name, on flat paper and on folded. */
+const SLACK = { flat: 0.75, folded: 1.3 };
+/** A fold is assumed only where it makes the receipt this much less surprising. */
+const FOLD_COST = 1;
 
 function analyseRows(rows: readonly Row[], home: Currency, others: OtherReadings): Analysis {
   const texts = rows.map((row) => textOf(row));
@@ -36,20 +32,18 @@ function analyseRows(rows: readonly Row[], home: Currency, others: OtherReadings
   return { entries, foreign, ...solve(entries) };
 }
 
+/** Boxes to rows, rows to what they say, and that to the roles that the arithmetic supports. */
 export function analyse(
   lines: readonly RecognizedLine[],
   home: Currency,
   others: OtherReadings = new Map(),
 ): Analysis {
-  let best = analyseRows(rowsOf(lines), home, others);
-  for (const shift of SHIFTS) {
-    if (best.cost <= CONVINCING) break;
-    const shifted = analyseRows(rowsOf(lines, shift), home, others);
-    const cost = shifted.cost + SHIFT_COST + Math.abs(shift);
-    if (cost < Math.min(best.cost, MOST_SHIFTED) && addsUp(shifted.steps))
-      best = { ...shifted, cost };
-  }
-  return best;
+  const flat = analyseRows(rowsOf(lines, SLACK.flat), home, others);
+  if (flat.cost <= FOLD_COST) return flat;
+  const rows = rowsOf(lines, SLACK.folded);
+  if (rows.every((row, at) => textOf(row) === flat.entries[at]?.text)) return flat;
+  const folded = analyseRows(rows, home, others);
+  return folded.cost + FOLD_COST < flat.cost ? folded : flat;
 }
 
 export function readingOf({ entries, steps, foreign }: Analysis, context: ReadingContext): Reading {

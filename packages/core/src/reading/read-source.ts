@@ -1,9 +1,11 @@
-import { analyse, CONVINCING, readingOf } from './parse-receipt';
+import { analyse, readingOf } from './parse-receipt';
 import { secondLookAt } from './second-look';
 import type { Reading, ReadingContext, RecognizeOptions, Recognizer } from './types';
 
 /** The first look's share of the progress bar. */
 const FIRST_LOOK = 0.85;
+/** A reading that costs no more than this adds up without strain. */
+const CONVINCING = 4;
 
 /** Reads a photo or a PDF. Where it does not add up, the doubtful boxes are read again, larger. */
 export async function readSource(

@@ -68,9 +68,15 @@ export function merchantOf(all: readonly Entry[], firstItem: number): string | n
   const headRows = Math.min(HEAD_ROWS, firstItem);
   const entries = [...all.slice(0, headRows), ...all.slice(headRows).slice(-FOOT_ROWS)];
   const texts = entries.map(({ text }) => lettersOf(text));
-  const names = entries.map(({ text, price, row }, at) => {
+  const names = entries.map(({ text, price, row, wording }, at) => {
     const isLegible = row.some(({ line }) => line.confidence > 0.45);
-    const name = isLegible && !price && (at < headRows || GREETING.test(text)) ? nameIn(text) : '';
+    const name =
+      isLegible &&
+      !price &&
+      !(wording.cues.has('tender') && wording.purity > 0.35) &&
+      (at < headRows || GREETING.test(text))
+        ? nameIn(text)
+        : '';
     return looksLikeName(name) ? name : '';
   });
   const scores = names.map((name, at) => (name ? scoreOf(name, at, entries, texts) : 0));

@@ -17,19 +17,19 @@ interface Pairing {
 }
 
 /** All in heights of text. */
-const MOST_OFFSET = 0.9;
 const REACH = 2;
 const BEND_LENGTH = 10;
 
 const CANDIDATES = 6;
-const UNPAIRED = { price: 2.5, other: 0.8 };
-const KEYWORD_BONUS = 1;
+const UNPAIRED = { price: 4, other: 0.8 };
+/** A date, a time, a phone number, or a label with its value. */
+const HEADING = /\d[:/]\d|\d{3}-\d{4}|: ?[A-Za-z#]|^(table|guests?|qty|descr)/i;
 
 /** Bent paper shifts neighbouring prices alike, so an offset is judged by the one before it. */
 function surprise(offset: number, level: number, { figures, offset: before }: Pairing): number {
   const kept = figures ? Math.exp((figures.level - level) / BEND_LENGTH) : 0;
   const spread = 0.5 * (1 - kept ** 2) + 0.05;
-  return Math.min(3.5, (offset - kept * before) ** 2 / spread) + offset ** 2 / 2;
+  return Math.min(3.5, (offset - kept * before) ** 2 / spread) + offset ** 2 / 15;
 }
 
 const textOf = ({ boxes }: Run) =>
@@ -38,6 +38,12 @@ const textOf = ({ boxes }: Run) =>
     .join(' ')
     .slice(0, 80);
 
+/** How much a name's words say that a price belongs beside it. */
+function wantOfPrice(run: Run): number {
+  const text = textOf(run);
+  return wordingOf(text).purity > 0.6 ? 1.5 : HEADING.test(text) ? -1.5 : 0;
+}
+
 /**
  * The name that each run of figures belongs to. Across a wide gap a price can sit halfway between
  * two names, so the whole column is paired at once, in order.
@@ -45,19 +51,19 @@ const textOf = ({ boxes }: Run) =>
 export function pairUp(
   names: readonly Run[],
   column: readonly Run[],
-  shift: number,
+  slack: number,
 ): Map<Run, Run> {
-  const bonuses = names.map((run) => (wordingOf(textOf(run)).purity > 0.6 ? KEYWORD_BONUS : 0));
+  const bonuses = names.map(wantOfPrice);
   let pairings: Pairing[] = [{ cost: 0, name: -1, offset: 0 }];
   let first = 0;
   for (const figures of column) {
-    while ((names[first]?.level ?? Infinity) < figures.level - shift - REACH) first++;
+    while ((names[first]?.level ?? Infinity) < figures.level - REACH) first++;
     const isPrice = /[\d.,] ?\d\d/.test(textOf(figures));
     const unpaired = isPrice ? UNPAIRED.price : UNPAIRED.other;
     const next = pairings.map((pairing) => ({ ...pairing, cost: pairing.cost + unpaired }));
     names.slice(first, first + CANDIDATES).forEach(({ boxes }, index) => {
-      const [name, offset] = [first + index, drop(boxes.at(-1)!, figures.boxes[0]!) - shift];
-      if (Math.abs(offset) > MOST_OFFSET || clash(boxes, figures.boxes)) return;
+      const [name, offset] = [first + index, drop(boxes.at(-1)!, figures.boxes[0]!)];
+      if (Math.abs(offset) > slack || clash(boxes, figures.boxes)) return;
       let best: Pairing | undefined;
       for (const previous of pairings.filter((pairing) => pairing.name < name)) {
         const cost =

@@ -16,7 +16,8 @@ function likelyPairs(boxes: readonly Box[]) {
     for (const b of boxes.slice(at + 1, at + 1 + NEIGHBOURS / 2)) {
       const offset = Math.abs(drop(a, b));
       const gap = Math.max(a.left - b.right, b.left - a.right);
-      if (offset < SAME_ROW) pairs.push({ a, b, doubt: offset + gap / 100 });
+      const doubt = offset + Math.min(0.25, Math.max(0, gap) / 40);
+      if (doubt < SAME_ROW) pairs.push({ a, b, doubt });
     }
   });
   return pairs.sort((p, q) => p.doubt - q.doubt);
@@ -47,7 +48,7 @@ const FIGURES = /^[^\d]{0,2}$|^[^\d]{0,4}\d[\d\s.,:$xXoO@*-]*[^\d]{0,3}$/;
 /** Figures nearer the margin than this are quantities and article numbers. */
 const INDENT = 5;
 
-function joinIntoRows(boxes: readonly Box[], shift: number): Row[] {
+function joinIntoRows(boxes: readonly Box[], slack: number): Row[] {
   const spine = median(boxes.map(centreOf));
   const inColumn = boxes.map(({ line, left }, at) => {
     const near = boxes.slice(Math.max(0, at - NEIGHBOURS), at + NEIGHBOURS);
@@ -65,7 +66,7 @@ function joinIntoRows(boxes: readonly Box[], shift: number): Row[] {
     boxes.filter((_, at) => inColumn[at]),
     spine,
   );
-  const pairs = pairUp(names, column, shift);
+  const pairs = pairUp(names, column, slack);
   const paired = new Set(pairs.values());
   return fromTheTop([...names, ...column.filter((run) => !paired.has(run))]).map((run) =>
     fromTheLeft([...run.boxes, ...(pairs.get(run)?.boxes ?? [])]),
@@ -76,8 +77,8 @@ const rowByItself = (line: RecognizedLine): Row => [
   { line, left: 0, right: 0, y: 0, height: 1, slope: 0 },
 ];
 
-/** Rows in reading order, page after page. Prices are sought `shift` rows below their names. */
-export function rowsOf(lines: readonly RecognizedLine[], shift = 0): Row[] {
+/** Rows in reading order, page after page. A price may sit `slack` rows off its name. */
+export function rowsOf(lines: readonly RecognizedLine[], slack: number): Row[] {
   const pages = new Map<number, RecognizedLine[]>();
   for (const line of lines.filter(({ text }) => text.trim())) {
     const { page = 1 } = line;
@@ -87,6 +88,6 @@ export function rowsOf(lines: readonly RecognizedLine[], shift = 0): Row[] {
     .sort(([a], [b]) => a - b)
     .flatMap(([, page]) => {
       const boxes = page.every(isPlaced) && upright(page);
-      return boxes ? joinIntoRows(smoothSlopes(boxes), shift) : page.map(rowByItself);
+      return boxes ? joinIntoRows(smoothSlopes(boxes), slack) : page.map(rowByItself);
     });
 }

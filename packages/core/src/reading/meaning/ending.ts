@@ -35,7 +35,11 @@ function goesOn(size: Minor, rows: readonly Entry[]): boolean {
 }
 
 /** How much the rows below speak against the path's sum, printed in this row, being the total. */
-export function costOfEnding(entries: readonly Entry[], at: number, { sum, terms }: Path): number {
+export function costOfEnding(
+  entries: readonly Entry[],
+  at: number,
+  { sum, terms, step }: Path,
+): number {
   const [entry, size] = [entries[at]!, Math.abs(sum)];
   const below = entries.slice(at + 1, at + FOOT_ROWS);
   const foot = below.filter(sizeOf);
@@ -49,7 +53,7 @@ export function costOfEnding(entries: readonly Entry[], at: number, { sum, terms
   if (says(entry, 'total', 'due', 'tender')) {
     const unpaid = until(foot, isPayment).filter((row) => !isExplained(row));
     const isOverpaid =
-      isPayment(entry) && sizeOf(entry) === size && foot.some((row) => says(row, 'change'));
+      isPayment(entry) && step!.shortBy !== 0 && foot.some((row) => says(row, 'change'));
     const isSuperseded = isOverpaid || goesOn(size, foot) || unpaid.some(outdoes);
     const isAdjusted =
       unpaid.length > 1 &&

@@ -42,7 +42,13 @@ export function excuseOf(entries: readonly Entry[], at: number, { ceiling, total
     [true, costOfAct('note', entry), sortOf(entry)],
     [isUnit, isRate || !inColumn ? 0 : 3, 'unit price'],
     [isRate, inColumn ? 1.5 : 0, 'rate'],
-    [says(entry, 'subtotal') && below?.topic === 'tax' && minor + (below.price?.minor ?? NaN) === total, 2, 'net'],
+    [
+      says(entry, 'subtotal') &&
+        below?.topic === 'tax' &&
+        minor + (below.price?.minor ?? NaN) === total,
+      2,
+      'net',
+    ],
     [isTaxTable(entry), 1, 'tax table'],
     [topic === 'plain' && minor > ceiling, 1, 'too large'],
     [!inColumn && !says(entry, 'total', 'subtotal'), 1.5, 'off the column'],
