@@ -1,3 +1,4 @@
+import { getCountryDataList } from 'countries-list';
 import { TextInput } from 'react-native';
 import { portableServices } from '@/platform/portable-services';
 import type { Services } from '@/platform/services';
@@ -9,8 +10,13 @@ import { pages, print, recognizer } from './host';
 import { picker } from './picker';
 import { sharer } from './sharer';
 
+const portable = portableServices();
+const region = getCountryDataList().find(({ iso2 }) => iso2 === portable.locale.regionCode);
+
 export const services: Services = {
-  ...portableServices(),
+  ...portable,
+  // A phone knows its region's currency, and a browser does not.
+  locale: { ...portable.locale, currencyCode: region?.currency[0] ?? null },
   openRepository,
   copyDatabase,
   files,
