@@ -2,7 +2,7 @@ import { currencyOf } from '@tallyslip/core';
 import { HOTEL } from '../../dev/samples/receipts';
 import { adjustment, finalized, ledger, line, peopleNamed } from '../support/ledgers';
 import type { App } from './support/app';
-import { audit } from './support/audit';
+import { audit, axeViolations } from './support/audit';
 import {
   addFile,
   breakDatabase,
@@ -12,12 +12,28 @@ import {
   photographed,
   pizza,
 } from './support/scenes';
-import { test } from './support/test';
+import { expect, test } from './support/test';
 
 async function visit(app: App, button: string | RegExp, text: string) {
   await app.tap(button);
   await audit(app, text);
 }
+
+test('axe can judge contrast on a screen, in a list and on a sheet', async ({ phone, app }) => {
+  await phone.startAtReceipt(ledger([pizza()]));
+  const expectFaintFound = async (text: string) => {
+    await app.text(text).hover();
+    await app.text(text).evaluate(({ style }) => (style.color = 'silver'));
+    expect(await axeViolations(app)).toContainEqual(
+      expect.stringMatching(new RegExp(`^color-contrast.*>${text}<`, 's')),
+    );
+  };
+
+  await expectFaintFound('Several');
+  await expectFaintFound('Pizza');
+  await app.tap(/^Edit Pizza/);
+  await expectFaintFound('Refund line');
+});
 
 for (const colorScheme of ['light', 'dark'] as const) {
   test.describe(colorScheme, () => {

@@ -5,21 +5,23 @@ import type { App } from './app';
 const THUMB_POINTS = 44;
 const CONTROLS = 'button, a, [role=button], [role=tab], [role=radio], [role=checkbox]';
 
-/** Once the screen shows this text, axe finds nothing, and every control fits a thumb. */
-export async function audit(app: App, text: string) {
-  const { page } = app;
-  await expect(app.front).toContainText(text);
-  // Waits for a sheet to stop sliding: axe skips what is out of view.
-  await app.front.getByRole('heading').or(app.front.getByRole('button')).first().hover();
-
+export async function axeViolations({ page }: App) {
   if (await page.evaluate(() => !('axe' in window))) await page.evaluate(axe.source);
-  const violations = await page.evaluate(async () => {
+  return page.evaluate(async () => {
     const { violations }: axe.AxeResults = await window['axe'].run({ resultTypes: ['violations'] });
     return violations.flatMap(({ id, nodes }) =>
       nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html}`),
     );
   });
-  expect.soft(violations, `axe, at “${text}”`).toEqual([]);
+}
+
+/** Once the screen shows this text, axe finds nothing, and every control fits a thumb. */
+export async function audit(app: App, text: string) {
+  await expect(app.front).toContainText(text);
+  // Waits for a sheet to stop sliding: axe skips what is out of view.
+  await app.front.getByRole('heading').or(app.front.getByRole('button')).first().hover();
+
+  expect.soft(await axeViolations(app), `axe, at “${text}”`).toEqual([]);
 
   const tooSmall = await app.front
     .locator(CONTROLS)

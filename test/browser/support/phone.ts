@@ -20,8 +20,8 @@ export function withSource(receipt: Receipt, bytes: Uint8Array, sourcePages = 1)
 
 export const settlementPath = ({ settlement }: Ledger) => `/settlements/${settlement.id}`;
 
-export const receiptPath = (ledger: Ledger, index = 0) =>
-  `${settlementPath(ledger)}/receipts/${ledger.receipts[index]!.id}`;
+const firstReceiptPath = (ledger: Ledger) =>
+  `${settlementPath(ledger)}/receipts/${ledger.receipts[0]!.id}`;
 
 export class Phone {
   constructor(private readonly page: Page) {}
@@ -49,7 +49,7 @@ export class Phone {
   }
 
   startAtSettlement = (ledger: Ledger) => this.start([ledger], settlementPath(ledger));
-  startAtReceipt = (ledger: Ledger) => this.start([ledger], receiptPath(ledger));
+  startAtReceipt = (ledger: Ledger) => this.start([ledger], firstReceiptPath(ledger));
 
   /** Loads the page anew, as after the system has killed the app. */
   async open(path = this.page.url()) {
