@@ -84,7 +84,7 @@ export interface Sharer {
   shareText(text: string): Promise<void>;
 }
 
-export interface Question {
+interface Question {
   title: string;
   message: string;
   confirmLabel: string;
