@@ -186,7 +186,7 @@ test('prints wait for each other, and one that never answers is given up', async
   jest.useFakeTimers();
   const { printToFileAsync } = system.ExpoPrint;
   printToFileAsync.mockReturnValueOnce(new Promise(() => {}));
-  const job = { html: '<p>', page: { width: 595.28, height: 841.89, margin: 0 } };
+  const job = { html: '<p>', page: { width: 595.28, height: 841.89 } };
   const outcomes = Promise.allSettled([print(job), print(job)]);
   await jest.advanceTimersByTimeAsync(1000);
   expect(printToFileAsync).toHaveBeenCalledTimes(1);

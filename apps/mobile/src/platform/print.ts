@@ -10,14 +10,12 @@ const TOO_SLOW = 'This phone could not finish the PDF. Try again without the sou
 
 const oneAtATime = pLimit(1);
 
-export const print = ({ html, page: { width, height, margin } }: PrintJob): Promise<string> =>
+export const print = ({ html, page: { width, height } }: PrintJob): Promise<string> =>
   oneAtATime(async () => {
     const printing = printToFileAsync({
       html,
       width: Math.round(width),
       height: Math.round(height),
-      // iOS takes these, and Android the HTML's own.
-      margins: { top: margin, right: margin, bottom: margin, left: margin },
       // Otherwise Android prints at the phone's text size, and the pages overflow.
       textZoom: 100,
     });

@@ -66,8 +66,8 @@ export interface Picker {
 
 export interface PrintJob {
   html: string;
-  /** In points. The HTML states the same in its `@page` rule. */
-  page: { width: number; height: number; margin: number };
+  /** In points. The HTML states the same in its `@page` rule, and draws its own margins. */
+  page: { width: number; height: number };
 }
 
 export interface SharedFile {

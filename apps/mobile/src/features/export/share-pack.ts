@@ -53,7 +53,7 @@ async function writePdfs(job: Job, uriFor: UriFor, report: Report, choices: Expo
     const label = parts > 1 ? `Making PDF ${part} of ${parts}…` : 'Making the PDF…';
     job.step(label, DRAWING + ((1 - DRAWING) * written.length) / parts);
     const html = await htmlWith((uri) => files.readBase64(uri));
-    const printed = await print({ html, page: { ...report.paper.points, margin: 0 } });
+    const printed = await print({ html, page: report.paper.points });
     const uri = uriFor(fileName(report, 'pdf', { part, parts }));
     await files.move(job.temporary(printed), uri);
     written.push({ uri, mime: 'application/pdf' });
