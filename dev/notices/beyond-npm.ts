@@ -2,7 +2,11 @@ type Component = [name: string, licence: string, holder: string];
 
 /** What ships but is not an npm package with a licence file of its own. */
 export const BEYOND_NPM: readonly Component[] = [
-  ['PP-OCRv4 recognition weights (PaddleOCR)', 'Apache-2.0', 'PaddlePaddle Authors'],
+  [
+    'PP-OCRv4 recognition weights (PaddleOCR)',
+    'Apache-2.0',
+    'PaddlePaddle Authors. Tallyslip changes the networks: it fuses operators, and lets the input take any height.',
+  ],
   ['ONNX Runtime', 'MIT', 'Microsoft Corporation'],
   ['Feather icons', 'MIT', 'Cole Bemis'],
 

@@ -1,9 +1,8 @@
-import { createHash } from 'node:crypto';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import plist from '@expo/plist';
-import weights from '@tallyslip/ocr/weights.json';
+import { preparedWeights } from '@tallyslip/ocr/weights';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { version } from '../../apps/mobile/package.json';
 import { APP, expoTool, linkedModules, ROOT } from '../../dev/phone-build';
@@ -80,10 +79,13 @@ describe('Android', () => {
     expect(icon).toMatch(/<foreground.*<monochrome/s);
   });
 
-  test.each(Object.entries(weights))('the %s file is among its assets', (role, { sha256 }) => {
-    const bytes = readFileSync(join(copy, 'android/app/src/main/assets/weights', role));
-    expect(createHash('sha256').update(bytes).digest('hex')).toBe(sha256);
-  });
+  test.each(['detection', 'recognition', 'alphabet'])(
+    'its assets hold the %s file',
+    async (role) => {
+      const bytes = readFileSync(join(copy, 'android/app/src/main/assets/weights', role));
+      expect(bytes.equals(await preparedWeights(role))).toBe(true);
+    },
+  );
 });
 
 describe('iOS', () => {
