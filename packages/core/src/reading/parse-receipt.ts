@@ -47,7 +47,9 @@ export function analyse(
 }
 
 export function readingOf({ entries, steps, foreign }: Analysis, context: ReadingContext): Reading {
-  const texts = entries.map(({ row }) => row.map(({ line }) => line.text).join(' '));
+  const texts = [...new Set(entries.map(({ row }) => row))].map((row) =>
+    row.map(({ line }) => line.text).join(' '),
+  );
   const firstItem = steps.find(({ role }) => role.act === 'item')?.at ?? entries.length;
   return {
     text: texts.join('\n'),

@@ -1,7 +1,6 @@
 import type { Currency } from '../../model/types';
 import { CURRENCIES, currencyOf, findCurrency } from '../../money/currencies';
-import { asAside } from '../meaning/entries';
-import { says, type Entry } from '../meaning/entry';
+import { asAside, says, type Entry } from '../meaning/entry';
 
 /** Signs that name one currency. $, ¥, kr and Rs are shared, and name none. */
 const SIGNS: Record<string, string> = {

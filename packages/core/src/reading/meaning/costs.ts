@@ -21,7 +21,7 @@ const BY_TOPIC: Record<Topic, Partial<Record<Act, number>>> = {
   net: { subtotal: 0, note: 0.5, total: 1.5, charge: 3, item: 3.5 },
   total: { total: 0, subtotal: 0.2, note: 4.5, charge: 6 },
   due: { total: 0.1, subtotal: 0.5, note: 3 },
-  tax: { charge: 0, note: 1.5, subtotal: 2, total: 3, item: 6 },
+  tax: { charge: 0, note: 1.5, subtotal: 2, total: 3, item: 8 },
   includedTax: { note: 0, charge: 1, subtotal: 1, total: 2 },
   fee: { charge: 0, item: 0.8, note: 2.5, subtotal: 3, total: 4 },
   tip: { charge: 0, note: 1, subtotal: 3, total: 4, item: 6 },
@@ -53,8 +53,11 @@ export function costOfAct(act: Act, { topic, certainty, wording }: Entry): numbe
   const isEither = act !== 'total' && Math.min(ifKeyword, ifName) === 0;
   const leeway = isEither ? 5 * certainty * (1 - certainty) : 0;
   const cost = Math.max(0, certainty * ifKeyword + (1 - certainty) * ifName - leeway);
-  const hasOtherWord = wording.letters * (1 - wording.purity) > 2.5;
-  return act === 'item' && hasOtherWord ? Math.min(cost, 2.5) : cost;
+  const mayBeName =
+    wording.purity < 0.75 &&
+    !wording.phrase.includes('tax') &&
+    (topic === 'tax' || wording.letters * (1 - wording.purity) > 2.5);
+  return act === 'item' && mayBeName ? Math.min(cost, 2.5) : cost;
 }
 
 /** By where on the receipt the row comes. */

@@ -38,9 +38,10 @@ function goesOn(size: Minor, rows: readonly Entry[]): boolean {
 export function costOfEnding(
   entries: readonly Entry[],
   at: number,
-  { sum, terms, step }: Path,
+  { sum, terms, part, step }: Path,
 ): number {
   const [entry, size] = [entries[at]!, Math.abs(sum)];
+  if (size === 0 && (terms === 0 || step!.shortBy !== 0)) return Infinity;
   const below = entries.slice(at + 1, at + FOOT_ROWS);
   const foot = below.filter(sizeOf);
   const cash = cashFor(size, foot);
@@ -53,7 +54,9 @@ export function costOfEnding(
   if (says(entry, 'total', 'due', 'tender')) {
     const unpaid = until(foot, isPayment).filter((row) => !isExplained(row));
     const isOverpaid =
-      isPayment(entry) && step!.shortBy !== 0 && foot.some((row) => says(row, 'change'));
+      isPayment(entry) &&
+      step!.shortBy !== 0 &&
+      (/[.,]000?\D*$/.test(entry.text) || foot.some((row) => says(row, 'change')));
     const isSuperseded = isOverpaid || goesOn(size, foot) || unpaid.some(outdoes);
     const isAdjusted =
       unpaid.length > 1 &&
@@ -71,7 +74,7 @@ export function costOfEnding(
     /\d/.test(row.text) && (isSum(row) || says(row, 'tax', 'fee', 'tip', 'discount'));
   const mayGoOn =
     terms < 2 ||
-    says(entry, 'subtotal') ||
+    (says(entry, 'subtotal') && !(part === 'charges' && below.some(isPayment))) ||
     strays.slice(0, 1).some((row) => sizeOf(row) < size / 3) ||
     below.slice(0, 5).some(hasMore);
   if (goesOn(size, foot) || unexplained.some(outdoes) || (mayGoOn && !isConfirmed))

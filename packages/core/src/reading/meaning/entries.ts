@@ -1,20 +1,42 @@
 import type { Row } from '../layout/box';
-import { percentIn, type Notation } from '../words/figures';
-import { entryOf, says, type Entry, type OtherReadings } from './entry';
+import type { Notation } from '../words/figures';
+import { entryOf, says, textOf, type Entry, type OtherReadings } from './entry';
+import { setSuggestionsAside } from './suggestions';
 
 /** In heights of text. */
 const COLUMN_WIDTH = 2.5;
+const INDENT = 0.8;
 
 const endOf = ({ row }: Entry) => row.at(-1)!.right;
 
-/** Against the nearest prices only, since perspective makes the column drift. */
+/** "Tax 0.33  Total 6.82" is two entries. */
+function entriesIn(row: Row, notation: Notation, others: OtherReadings): Entry[] {
+  const other = row.some(({ line }) => others.has(line)) ? textOf(row, others) : '';
+  const whole = entryOf(row, textOf(row), other, notation);
+  const { text, figures, wording } = whole;
+  if (figures.length < 2 || wording.cues.size < 2) return [whole];
+  const parts = figures.map(({ end }, at) =>
+    entryOf(row, text.slice(figures[at - 1]?.end, end), '', notation),
+  );
+  return parts.every((part) => says(part, 'subtotal', 'tax', 'total', 'due', 'tender', 'change'))
+    ? parts
+    : [whole];
+}
+
+/** Against the nearest priced rows only, since perspective makes the margins drift. */
 function markColumn(entries: readonly Entry[]): Entry[] {
-  const ends = entries.filter(({ price }) => price).map(endOf);
+  const priced = entries.filter(({ price }) => price);
   let passed = 0;
   return entries.map((entry) => {
-    const near = ends.slice(Math.max(0, passed - 3), passed + 4).sort((a, b) => b - a);
+    const near = priced.slice(Math.max(0, passed - 3), passed + 4);
     if (entry.price) passed++;
-    return { ...entry, inColumn: endOf(entry) > (near[1] ?? -Infinity) - COLUMN_WIDTH };
+    const column = near.map(endOf).sort((a, b) => b - a)[1] ?? -Infinity;
+    const above = priced.slice(Math.max(0, passed - 5), passed);
+    return {
+      ...entry,
+      inColumn: endOf(entry) > column - COLUMN_WIDTH,
+      isIndented: above.some(({ row }) => row[0]!.left < entry.row[0]!.left - INDENT),
+    };
   });
 }
 
@@ -29,37 +51,12 @@ function lendLabel(entry: Entry, at: number, entries: readonly Entry[]): Entry {
     : entry;
 }
 
-export const asAside = (entry: Entry): Entry => ({ ...entry, topic: 'aside', certainty: 1 });
-
-/** A table of tips gives several rates of one amount, and may give the total with each. */
-function setSuggestionsAside(entries: readonly Entry[]): Entry[] {
-  const offers = entries.map(({ text, topic, figures: [tip] }) => {
-    const percent = tip && ['tip', 'plain', 'total', 'aside'].includes(topic) ? percentIn(text) : 0;
-    return tip && percent >= 10 ? { percent, base: tip.minor / percent } : null;
-  });
-  const suggested = offers.map(
-    (offer, at) =>
-      offer &&
-      offers
-        .slice(Math.max(0, at - 2), at + 3)
-        .some(
-          (other) =>
-            other &&
-            other.percent !== offer.percent &&
-            Math.abs(other.base / offer.base - 1) < 0.02,
-        ),
-  );
-  const hasOwnTotal = (at: number) =>
-    suggested[at - 1] && (suggested[at + 1] || (suggested[at - 3] && !suggested[at - 2]));
-  return entries.map((entry, at) =>
-    suggested[at] || (says(entry, 'total') && hasOwnTotal(at)) ? asAside(entry) : entry,
-  );
-}
-
 /** What each row says, in the light of its neighbours. */
 export const entriesOf = (
   rows: readonly Row[],
   notation: Notation,
   others: OtherReadings,
 ): Entry[] =>
-  setSuggestionsAside(markColumn(rows.map((row) => entryOf(row, notation, others))).map(lendLabel));
+  setSuggestionsAside(
+    markColumn(rows.flatMap((row) => entriesIn(row, notation, others))).map(lendLabel),
+  );

@@ -54,6 +54,8 @@ export function excuseOf(entries: readonly Entry[], at: number, { ceiling, total
     [!inColumn && !says(entry, 'total', 'subtotal'), 1.5, 'off the column'],
     [/^ ?\)/.test(text.slice(end)), 1.5, 'in brackets'],
     [entry.wording.letters < 3 || figures.length === 0, 5, null],
+    [entry.isIndented && !says(entry), 5, 'indented'],
+    [topic === 'tax' && above?.topic === 'tax' && entry.wording.cues.has('total'), 0, 'all taxes'],
     [minor < 0, 3, 'negative'],
     [above?.price?.minor === minor, 3, `again as ${text.slice(0, start)}`],
   ];

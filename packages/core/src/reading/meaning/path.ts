@@ -21,6 +21,10 @@ export interface Path {
   charges: Minor;
   /** How many rows make the sum. */
   terms: number;
+  /** The last item's slip. Whole prices, or prices in another column, come row after row. */
+  slip: number;
+  /** Items have followed a charge or a subtotal already, as on a hotel's bill. */
+  isInterleaved: boolean;
   /** What the last row of each sort was taken for, latest first. */
   habits: readonly { sort: string; act: Act }[];
   step: Step | null;
@@ -34,12 +38,15 @@ export const START: Path = {
   checked: 0,
   charges: 0,
   terms: 0,
+  slip: 0,
+  isInterleaved: false,
   habits: [],
   step: null,
   previous: null,
 };
 
 const HABITS_KEPT = 8;
+const SAME_SLIP = 0.2;
 const CHANGE_OF_HABIT = 0.5;
 
 export const isCheck = (act: Act) => act === 'subtotal' || act === 'total';
@@ -70,7 +77,11 @@ export function costOfStep(
   const surprise = habit === act ? 0 : cost + (habit ? CHANGE_OF_HABIT : 0);
   // An unsigned amount that equals the sum restates it, rather than cancels it.
   const cancels = act === 'reduction' && cost > 2 && path.sum + amount <= 0;
-  return cancels ? Infinity : surprise + slip + costOfPlace(act, entry, path.part);
+  const isHugeCharge = act === 'charge' && entry.topic === 'plain' && 2 * amount > path.sum;
+  if (cancels || isHugeCharge) return Infinity;
+  const isItem = act === 'item';
+  const place = isItem && path.isInterleaved ? 0 : costOfPlace(act, entry, path.part);
+  return surprise + place + (isItem && slip === path.slip ? Math.min(slip, SAME_SLIP) : slip);
 }
 
 export function extend(
@@ -80,17 +91,26 @@ export function extend(
   entry: Entry,
   sort: string | null,
 ): Path {
-  const { act, amount } = step.role;
+  const { act, amount, slip } = step.role;
   // Past a subtotal that is not met, the printed one counts, so the rest can still be checked.
   const sum = path.sum + (isCheck(act) ? step.shortBy : amount);
   const isNews = sort !== null && !isCheck(act) && habitOf(path, sort) !== act;
+  const restatesSum =
+    act === 'note' &&
+    entry.topic !== 'aside' &&
+    path.terms > 1 &&
+    path.part === 'items' &&
+    entry.price?.minor === sum;
   return {
     cost,
-    part: partAfter(act, entry, path.part),
+    part: partAfter(restatesSum ? 'subtotal' : act, entry, path.part),
     sum,
     checked: isCheck(act) ? sum : path.checked,
     charges: path.charges + (act === 'charge' ? amount : 0),
     terms: path.terms + Number(isCounted(act)),
+    slip: act === 'item' ? slip : path.slip,
+    isInterleaved:
+      path.isInterleaved || (act === 'item' && path.part !== 'head' && path.part !== 'items'),
     habits: isNews ? [{ sort, act }, ...path.habits.slice(0, HABITS_KEPT)] : path.habits,
     step,
     previous: path,

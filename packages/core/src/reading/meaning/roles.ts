@@ -28,6 +28,7 @@ export interface Choice {
 const COUNTING: readonly Act[] = ['item', 'reduction', 'charge', 'subtotal', 'total'];
 /** A minus may be a dash that leads to the price. */
 const DASH = 3;
+const OTHER_COLUMN = 3.8;
 /** Tips the balance where a row could as well be a note. */
 const RELUCTANCE = 0.3;
 
@@ -51,7 +52,7 @@ function amountsOf({ price, figures, misreadings, inColumn, topic }: Entry): Map
   const offer = (minor: Minor, slip: number) =>
     slips.set(minor, Math.min(slip, slips.get(minor) ?? slip));
   if (price) offer(price.minor, 0);
-  for (const { minor } of figures.slice(-3)) offer(minor, 2.5);
+  for (const { minor } of figures.slice(-3)) offer(minor, OTHER_COLUMN);
   if (inColumn || topic !== 'plain') for (const { minor, cost } of misreadings) offer(minor, cost);
   slips.delete(0);
   return slips;
@@ -65,11 +66,12 @@ export function choiceAt(
 ): Choice | null {
   const entry = entries[at]!;
   const amounts = amountsOf(entry);
-  if (amounts.size === 0) return null;
+  const isFree = entry.price?.minor === 0 && says(entry, 'total');
+  if (amounts.size === 0 && !isFree) return null;
 
   const printed = entry.price?.minor ?? 0;
   const { cost, sort } = printed ? excuseOf(entries, at, landmarks) : { cost: 0, sort: null };
-  const reluctance = cost === 0 && printed >= 0 ? RELUCTANCE : 0;
+  const reluctance = cost === 0 && printed > 0 ? RELUCTANCE : 0;
   const isEcho = at >= landmarks.totalAt && printed === landmarks.total;
   const roles = [...amounts]
     .flatMap(([minor, slip]) => rolesFor(minor, slip, entry))
@@ -77,6 +79,7 @@ export function choiceAt(
     .map((role) => ({ ...role, cost: role.cost + reluctance }));
   roles.push({ act: 'note', amount: 0, cost, slip: 0 });
 
+  if (isFree) roles.push({ act: 'total', amount: 0, cost: 0, slip: 0 });
   const paid = amountPaidFrom(entries, at);
   if (paid) roles.push({ act: 'total', amount: paid, cost: 2.5, slip: 0 });
   // A card slip has no items: its one line is the amount that the tip is added to.
@@ -85,5 +88,6 @@ export function choiceAt(
   if (at === landmarks.firstPriceAt && printed > 0 && isTipped()) {
     roles.push({ act: 'item', amount: printed, cost: 1, slip: 0 });
   }
-  return { roles, sort, isEcho, percent: says(entry) ? 0 : percentIn(entry.text) };
+  const isTaxColumn = entries[at - 1]?.text.includes('%');
+  return { roles, sort, isEcho, percent: says(entry) || isTaxColumn ? 0 : percentIn(entry.text) };
 }

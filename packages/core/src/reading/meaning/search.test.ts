@@ -71,6 +71,28 @@ describe('charges', () => {
       '600 450 tax 63 fee 2 = 1115',
     ],
     ['a card slip', 'Amount | 42.00; Tip | 8.00; Total | 50.00', '4200 tip 800 = 5000'],
+    [
+      'taxes and their sum',
+      `${MEAL}; Tax 1 | 0.50; Tax 2 | 0.40; Total Tax | 0.90; Total | 11.40`,
+      '600 450 tax 50 tax 40 = 1140',
+    ],
+    ['a tax and a total on one row', `${MEAL}; Tax 0.84  Balance | 11.34`, '600 450 tax 84 = 1134'],
+    ['a misread tax', `${MEAL}; TRX | 0.84; Total | 11.34`, '600 450 tax 84 = 1134'],
+    [
+      'a charge known only by its rate',
+      `${MEAL}; Kitchen 4% | 0.42; Total | 10.92`,
+      '600 450 fee 42 = 1092',
+    ],
+    [
+      'a tax after each night',
+      `${'Room | 90.00; Room Tax | 9.00; '.repeat(3)}Total | 297.00`,
+      '9000 9000 9000 tax 900 tax 900 tax 900 = 29700',
+    ],
+    [
+      'one suggested tip',
+      `${MEAL}; Total | 10.50; Suggested; Tip 18% | 1.89; Total with tip | 12.39`,
+      '600 450 = 1050',
+    ],
   ])('reads %s', reads);
 });
 
@@ -137,6 +159,12 @@ describe('totals and tenders', () => {
       'a return slip',
       'Kettle | -20.00; Subtotal | -20.00; Tax | -1.60; Total | -21.60',
       '-2000 refund 160 = -2160',
+    ],
+    ['a bill on the house', 'Soup | 6.00; Comp | -6.00; Total | 0.00', '600 discount 600 = 0'],
+    [
+      'fuel',
+      'Unleaded | 10.235G; Price/gal | 3.459; Fuel total | 35.40; Credit | 35.40',
+      '3540 = 3540',
     ],
   ])('reads %s', reads);
 });
@@ -234,6 +262,12 @@ describe('notations', () => {
       'Soup | $6.OO; Salad | S4. 50; Tea | $200; SUBT0TAL | $12.50; TAX1 | 81.00; T0TA1 | $13.50',
       '600 450 200 tax 100 = 1350',
     ],
+    [
+      'whole prices over a total with cents',
+      'Soup | 8; Tea | 2; Pie | 4; Ale | 6; Tax | 0.70; Total | 20.70',
+      '800 200 400 600 tax 70 = 2070',
+    ],
+    ['prices before their names', '6.00 Leek soup; 4.50 Side salad; 10.50 Total', '600 450 = 1050'],
   ])('reads %s', reads);
 });
 
@@ -283,6 +317,11 @@ describe('where nothing adds up', () => {
       'makes no item of a sum',
       'Subtotal | 10.50; Tax | 0.84; Total | 11.34; Cash | 11.34',
       '= 1134',
+    ],
+    [
+      'drops no item to fit the sum',
+      'Soup | 8.00; Salad | 4.50; Tea | 2.00; Total | 12.50',
+      '800 450 200 = 1250',
     ],
   ])('%s', reads);
 

@@ -112,7 +112,7 @@ export const SLIGHT_SLIP = 0.3;
 /** How recognizers garble a price at the end of a row, and how far-fetched each repair is. */
 const SLIPS_WITH_CENTS: readonly Slip[] = [
   // A tax code, or a currency sign, read as more digits.
-  [/([.,]\d\d)\d( ?[^\d\s%]?)$/, '$1$2', SLIGHT_SLIP],
+  [/([.,]\d\d)\d( ?[^\d\s%GLl]?)$/, '$1$2', SLIGHT_SLIP],
   [/([.,]\d\d)\d\d$/, '$1', 1],
   // A last zero left off.
   [/((?:^|[ $])\d{1,3}[.,]\d)( [A-Z])?$/, '$10$2', SLIGHT_SLIP],

@@ -34,7 +34,8 @@ export const KEYWORDS: Record<string, Partial<Record<Cue, string>>> = {
       'subtotal, sub w tax, sub ttl, subtot, subtl, sub totl, sbtl, stl, net total, net amount, net sales, item total, items total, merchandise, mdse',
     tax: 'tax, taxes, tax I, tx, txtl, sales tax, state tax, city tax, local tax, service tax, vat, gst, hst, pst, qst, sst, cgst, sgst',
     included: 'incl, inc, included, includes, including, inclusive, with, after',
-    excluded: 'excl, excluded, excluding, exclusive, before, pre tax, net, nett, taxable',
+    excluded:
+      'excl, excluded, excluding, exclusive, before, pre tax, net, nett, taxable, txbl, bar subtotal, bar total',
     fee: 'service, service charge, serv charge, svc, svc chg, srv chg, serv, svr chg, charge, surcharge, discretionary, fee, delivery, shipping, handling',
     tip: 'tip, tips, gratuity, grat, auto grat',
     suggestion: 'suggested, suggestion, guide, recommended',
@@ -50,12 +51,12 @@ export const KEYWORDS: Record<string, Partial<Record<Cue, string>>> = {
       'cash, card, visa, mastercard, master, maestro, amex, american express, discover, debit, credit, eftpos, interac, paypal, tender, tend, tendered, payment, paid, received, gift card, gift voucher, gift certificate, contactless',
     voucher: 'voucher',
     department:
-      'food, beverage, beverages, bev, drinks, liquor, alcohol, wine, beer, spirits, bar subtotal, bar total',
+      'food, beverage, beverages, bev, drinks, liquor, alcohol, wine, beer, spirits, room charge, fuel total, fuel sale',
     prepaid: 'prepaid, prepayment, advance, deposit paid, down payment',
     change: 'change, change due, cash back',
     count: 'items, item count, qty, quantity, sold',
     aside:
-      'regular price, reg price, reg, original price, orig, was, list price, unit price, item price, retail, comparable value, msrp, points, remaining, exchange rate, card balance, tare, carried forward, brought forward',
+      'regular price, reg price, reg, original price, orig, was, list price, unit price, item price, retail, comparable value, msrp, points, remaining, exchange rate, card balance, new balance, available balance, new price, sale price, tare, carried forward, brought forward',
   },
   german: {
     total:

@@ -8,7 +8,7 @@ const TRAILING = /(?:^| )(?:[x×] ?| )(\d{1,2})$| (\d{1,2}) ?[x×]$/i;
 
 /** "3 @ 1.50", "0,792 kg x 2,49", "$10.00 each". */
 export const RATE =
-  /@|\d ?(kg|lbs?|[1i]b|stk?|pcs?)?\.? *[x×*] *\D{0,2}\d|\d *[x×*/]$|\/ ?(kg|[l1i]b|ea|l)\b|\d ?(each|ea)\b|\d ?for\b/i;
+  /@|\d ?(kg|lbs?|[1i]b|stk?|pcs?)?\.? *[x×*] *\D{0,2}\d|\d *[x×*/]$|\/ ?(kg|[l1i]b|ea|l|g|gal)\b|\d ?(each|ea)\b|\d ?for\b/i;
 
 /** A number in the text that, times one of the unit prices in it, makes the amount. */
 export function multiplierIn(text: string, units: readonly Figure[], amount: Minor): number | null {
