@@ -11,11 +11,11 @@ const STEP_WIDTH = 8;
 const LEAST_STEPS = 4;
 const MOST_STEPS = 400;
 /** With fewer, there is no room for the blank that keeps "00" from reading as "0". */
-const STEPS_PER_CHARACTER = 2.2;
+const STEPS_PER_CHARACTER = 2;
 const ROOMY_STEPS_PER_CHARACTER = 2.8;
-const MARGIN_CHARACTERS = 1.5;
+const MARGIN_CHARACTERS = 2;
 /** A box too short for this many may be a total, in print taller and narrower than the rest. */
-const PRICE_CHARACTERS = 8;
+const PRICE_CHARACTERS = 9;
 const NARROWEST_DENSITY = 4;
 
 /** Characters in a length of one box height, for print that has not been measured. */

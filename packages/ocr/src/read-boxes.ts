@@ -1,6 +1,6 @@
 import { sumOf } from '@tallyslip/core';
 import { upsideDown, type Box } from './box';
-import { decode, type Text } from './decode';
+import type { Text } from './decode';
 import { carefulLook, quickLook, USUAL_DENSITY, type Look } from './looks';
 import { weightedMedian } from './median';
 import type { Sheet } from './sheet';
@@ -9,22 +9,17 @@ export interface ReadBox extends Text {
   box: Box;
 }
 
-export interface Reader {
-  sheet: Sheet;
-  characters: readonly string[];
-}
-
 export type Progress = (fraction: number) => void;
 
 const BATCH = 6;
 const SAMPLES = 3;
 const SURELY_UPRIGHT = 0.85;
-const SURE = 0.93;
+const SURE = 0.9;
 const LEAST_DENSITY = 1.4;
 
-async function read({ sheet, characters }: Reader, boxes: readonly Box[], look: Look) {
-  const steps = boxes.length > 0 ? await sheet.recognize(boxes.map(look)) : [];
-  return boxes.map((box, index): ReadBox => ({ box, ...decode(steps[index]!, characters) }));
+async function read(sheet: Sheet, boxes: readonly Box[], look: Look) {
+  const texts = boxes.length > 0 ? await sheet.read(boxes.map(look)) : [];
+  return boxes.map((box, index): ReadBox => ({ box, ...texts[index]! }));
 }
 
 async function inBatches(
@@ -44,11 +39,11 @@ const confidenceOf = (texts: readonly Text[]) =>
   sumOf(texts, ({ confidence }) => confidence) / texts.length;
 
 /** Reads a few boxes, to learn which way up the print is and how narrow. */
-async function readSamples(reader: Reader, boxes: readonly Box[]) {
+async function readSamples(sheet: Sheet, boxes: readonly Box[]) {
   const look = quickLook(USUAL_DENSITY);
-  const upright = await read(reader, boxes, look);
+  const upright = await read(sheet, boxes, look);
   const isSure = confidenceOf(upright) >= SURELY_UPRIGHT;
-  const turned = isSure ? upright : await read(reader, boxes.map(upsideDown), look);
+  const turned = isSure ? upright : await read(sheet, boxes.map(upsideDown), look);
   const isUpsideDown = confidenceOf(turned) > confidenceOf(upright);
   const samples = isUpsideDown ? turned : upright;
   const density = weightedMedian(
@@ -60,11 +55,11 @@ async function readSamples(reader: Reader, boxes: readonly Box[]) {
 }
 
 /** Reads quickly, then carefully where a figure is in doubt, and keeps the surer reading. */
-async function readSurely(reader: Reader, boxes: readonly Box[], density: number) {
-  const texts = await read(reader, boxes, quickLook(density));
+async function readSurely(sheet: Sheet, boxes: readonly Box[], density: number) {
+  const texts = await read(sheet, boxes, quickLook(density));
   const doubtful = texts.filter(({ text, confidence }) => confidence < SURE && /\d/.test(text));
   const again = await read(
-    reader,
+    sheet,
     doubtful.map(({ box }) => box),
     carefulLook(density),
   );
@@ -75,16 +70,16 @@ async function readSurely(reader: Reader, boxes: readonly Box[], density: number
   );
 }
 
-export async function readBoxes(reader: Reader, boxes: readonly Box[], onProgress: Progress) {
+export async function readBoxes(sheet: Sheet, boxes: readonly Box[], onProgress: Progress) {
   // A word or two is cheap to read, and enough to judge by.
   const oddness = ({ width, height }: Box) => Math.abs(width / height - 6);
   const sorted = [...boxes].sort((a, b) => oddness(a) - oddness(b));
-  const { samples, isUpsideDown, density } = await readSamples(reader, sorted.slice(0, SAMPLES));
+  const { samples, isUpsideDown, density } = await readSamples(sheet, sorted.slice(0, SAMPLES));
   const rest = sorted.slice(SAMPLES).map((box) => (isUpsideDown ? upsideDown(box) : box));
-  const texts = await inBatches(rest, onProgress, (batch) => readSurely(reader, batch, density));
+  const texts = await inBatches(rest, onProgress, (batch) => readSurely(sheet, batch, density));
   return [...samples, ...texts];
 }
 
 /** The second look: reads each box again, larger, and keeps their order. */
-export const rereadBoxes = (reader: Reader, boxes: readonly Box[], onProgress: Progress) =>
-  inBatches(boxes, onProgress, (batch) => read(reader, batch, carefulLook(USUAL_DENSITY)));
+export const rereadBoxes = (sheet: Sheet, boxes: readonly Box[], onProgress: Progress) =>
+  inBatches(boxes, onProgress, (batch) => read(sheet, batch, carefulLook(USUAL_DENSITY)));

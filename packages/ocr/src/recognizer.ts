@@ -6,29 +6,11 @@ import type {
   Recognizer,
   Region,
 } from '@tallyslip/core/reading';
-import { fromFractions, toFractions } from './box';
 import { charactersOf } from './decode';
 import type { Engine } from './engine';
-import { findText } from './find-text';
-import { readBoxes, rereadBoxes, type Progress, type Reader } from './read-boxes';
-import { inRows } from './reading-order';
-import { withSheet } from './sheet';
-import { untangled } from './untangle';
-
-const SHEET_PIXELS = 4_000_000;
-/** About the share of a page's time that goes before its first box is read. */
-const FINDING_SHARE = 0.3;
-
-async function readPage(reader: Reader, page: number, onProgress: Progress) {
-  const boxes = await untangled(reader.sheet, await findText(reader.sheet));
-  onProgress(FINDING_SHARE);
-  const texts = await readBoxes(reader, boxes, (fraction) =>
-    onProgress(FINDING_SHARE + (1 - FINDING_SHARE) * fraction),
-  );
-  return inRows(texts.filter(({ text }) => text !== '')).map((row) =>
-    row.map(({ box, ...text }) => ({ ...text, page, corners: toFractions(box, reader.sheet) })),
-  );
-}
+import type { Progress } from './read-boxes';
+import { readPage, rereadPlaces } from './read-page';
+import type { PageJob } from './sheet';
 
 const recognitionOf = (rows: readonly RecognizedLine[][]): Recognition => ({
   text: rows.map((row) => row.map(({ text }) => text).join(' ')).join('\n'),
@@ -43,14 +25,12 @@ export function createRecognizer(engine: Engine): Recognizer {
     path: string,
     pages: readonly number[],
     { onProgress, signal }: RecognizeOptions,
-    work: (reader: Reader, page: number, onProgress: Progress) => Promise<void>,
+    work: (job: PageJob, onProgress: Progress) => Promise<void>,
   ) {
-    const known = (characters ??= charactersOf(await engine.alphabet()));
+    characters ??= charactersOf(await engine.alphabet());
     for (const [index, page] of pages.entries()) {
       const report: Progress = (fraction) => onProgress?.((index + fraction) / pages.length);
-      await withSheet(engine, { path, page, maxPixels: SHEET_PIXELS, signal }, (sheet) =>
-        work({ sheet, characters: known }, page, report),
-      );
+      await work({ engine, characters, path, page, signal }, report);
       report(1);
     }
   }
@@ -59,8 +39,8 @@ export function createRecognizer(engine: Engine): Recognizer {
     const length = Math.min(await engine.countPages(path), LIMITS.recognizedPages);
     const pages = Array.from({ length }, (_, index) => index + 1);
     const rows: RecognizedLine[][] = [];
-    await eachPage(path, pages, options, async (...page) => {
-      rows.push(...(await readPage(...page)));
+    await eachPage(path, pages, options, async (job, onProgress) => {
+      rows.push(...(await readPage(job, onProgress)));
     });
     return recognitionOf(rows);
   }
@@ -68,11 +48,11 @@ export function createRecognizer(engine: Engine): Recognizer {
   async function secondLook(path: string, regions: readonly Region[], options: RecognizeOptions) {
     const lines = regions.map(({ page, corners }) => ({ text: '', confidence: 0, page, corners }));
     const pages = [...new Set(lines.map(({ page }) => page))];
-    await eachPage(path, pages, options, async (reader, page, onProgress) => {
-      const onPage = lines.filter((line) => line.page === page);
-      const boxes = onPage.map(({ corners }) => fromFractions(corners, reader.sheet));
-      const texts = await rereadBoxes(reader, boxes, onProgress);
-      texts.forEach(({ box, ...text }, index) => Object.assign(onPage[index]!, text));
+    await eachPage(path, pages, options, async (job, onProgress) => {
+      const onPage = lines.filter(({ page }) => page === job.page);
+      const places = onPage.map(({ corners }) => corners);
+      const texts = await rereadPlaces(job, places, onProgress);
+      texts.forEach(({ text, confidence }, at) => Object.assign(onPage[at]!, { text, confidence }));
     });
     return recognitionOf(lines.map((line) => [line]));
   }

@@ -1,25 +1,27 @@
-import type { Crop, Engine, Steps } from './engine';
 import type { RecognizeOptions } from '@tallyslip/core/reading';
+import { decode, type Text } from './decode';
+import type { Crop, Engine } from './engine';
 
 /** One open page, with the two networks to run on it. */
 export interface Sheet {
   width: number;
   height: number;
   detect(crop: Crop): Promise<Uint8Array>;
-  recognize(crops: readonly Crop[]): Promise<Steps[]>;
+  read(crops: readonly Crop[]): Promise<Text[]>;
 }
 
-export interface SheetRequest {
+export interface PageJob {
+  engine: Engine;
+  characters: readonly string[];
   path: string;
   page: number;
-  maxPixels: number;
   signal: RecognizeOptions['signal'];
 }
 
 /** Opens a page for `work`, and always closes it. No step starts after a cancel. */
 export async function withSheet<T>(
-  engine: Engine,
-  { path, page, maxPixels, signal }: SheetRequest,
+  { engine, characters, path, page, signal }: PageJob,
+  maxPixels: number,
   work: (sheet: Sheet) => Promise<T>,
 ): Promise<T> {
   const unlessCancelled = async <R>(step: () => Promise<R>) => {
@@ -32,7 +34,10 @@ export async function withSheet<T>(
       width,
       height,
       detect: (crop) => unlessCancelled(() => engine.detect(id, crop)),
-      recognize: (crops) => unlessCancelled(() => engine.recognize(id, crops)),
+      async read(crops) {
+        const results = await unlessCancelled(() => engine.recognize(id, crops));
+        return results.map((steps) => decode(steps, characters));
+      },
     });
   } finally {
     await engine.closePage(id);

@@ -12,6 +12,8 @@ const GROWTH = 1.5;
 /** More at the ends, where it overlooks the dot of ".50" or a minus. */
 const END_ROOM = 1.4;
 
+export const isLong = ({ width, height }: Box): boolean => width >= LONG * height;
+
 const areaOf = (blob: Blob) => sumOf(blob, ({ start, end }) => end - start);
 
 function isText(blob: Blob): boolean {
@@ -81,7 +83,6 @@ function slantAt({ x, y }: Box, guides: readonly Box[]): number {
 export function textBoxes(blobs: readonly Blob[]): Box[] {
   const texts = blobs.filter(isText);
   const axes = texts.map((blob) => coreOf(blob, axisOf(blob)));
-  const isLong = ({ width, height }: Box) => width >= LONG * height;
   const main = mainAngle(axes.filter(isLong));
   const cores = axes.map((core) => ({ ...core, angle: aligned(core.angle, main) }));
   const isGuide = (core: Box) => isLong(core) && Math.abs(core.angle - main) < Math.PI / 6;
