@@ -22,8 +22,9 @@ const hasWord = (text: string) => WORD.test(text.replace(/\d/g, ' ').replace(UNI
 const trimmed = (text: string) => text.replace(EDGES, '');
 const tidied = (text: string) => trimmed(text.replace(CLUTTER, ' ')).replace(/\s+/g, ' ');
 
-/** The text before the prices that end a row. */
-function beforePrices({ text, figures, price, misreadings }: Entry, isCounted: boolean): string {
+/** A row's text without the prices that end it, or the one that starts it. */
+function withoutPrices({ text, figures, price, misreadings }: Entry, isCounted: boolean): string {
+  if (price && price.start <= 1 && /[a-z]{4}/i.test(text)) return text.slice(price.end);
   let end = (price ?? (isCounted ? misreadings[0] : undefined))?.start ?? text.length;
   for (const figure of [...figures].reverse()) {
     if (
@@ -37,12 +38,12 @@ function beforePrices({ text, figures, price, misreadings }: Entry, isCounted: b
 }
 
 export const labelOf = (entry: Entry): string =>
-  tidied(beforePrices(entry, true).replace('@', ' '));
+  tidied(withoutPrices(entry, true).replace('@', ' '));
 
 /** A description and a quantity for each step. Either may be on a row above or below the price. */
 export function namesOf(entries: readonly Entry[], steps: readonly Step[]): Name[] {
   const counted = new Set(steps.map(({ at }) => at));
-  const labels = entries.map((entry, at) => trimmed(beforePrices(entry, counted.has(at))));
+  const labels = entries.map((entry, at) => trimmed(withoutPrices(entry, counted.has(at))));
   const hasName = labels.map((label) => hasWord(tidied(label)));
   const freeRows = (at: number, direction: number) => {
     const rows = [at + direction, at + 2 * direction];

@@ -92,10 +92,13 @@ export function entryOf(row: Row, text: string, other: string, notation: Notatio
 
   const likelySlip = isKeyword && !/\d:\d/.test(text) ? 1 : SLIGHT_SLIP;
   const last = figures.at(-1) ?? misreadings.find(({ cost }) => cost <= likelySlip);
-  const endsRow =
-    last && (wording.purity > 0.5 || !SENTENCE.test(text.slice(last.end).split('  ')[0]!));
+  const isInSentence =
+    last &&
+    last.start > 1 &&
+    wording.purity <= 0.5 &&
+    SENTENCE.test(text.slice(last.end).split('  ')[0]!);
   const price =
-    endsRow && (isKeyword || !row[0]!.line.corners || standsOut(text, last, notation))
+    last && !isInSentence && (isKeyword || !row[0]!.line.corners || standsOut(text, last, notation))
       ? last
       : undefined;
 

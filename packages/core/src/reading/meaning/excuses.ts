@@ -40,7 +40,7 @@ export function excuseOf(entries: readonly Entry[], at: number, { ceiling, total
   const isUnit = isUnitPrice(entry, above) || isUnitPrice(entry, below);
   const excuses: [applies: boolean, cost: number, sort: string | null][] = [
     [true, costOfAct('note', entry), sortOf(entry)],
-    [isUnit, isRate || !inColumn ? 0 : 3, 'unit price'],
+    [isUnit, isRate || !inColumn ? 0 : 4.5, 'unit price'],
     [isRate, inColumn ? 1.5 : 0, 'rate'],
     [
       says(entry, 'subtotal') &&
@@ -57,7 +57,7 @@ export function excuseOf(entries: readonly Entry[], at: number, { ceiling, total
     [entry.isIndented && !says(entry), 5, 'indented'],
     [topic === 'tax' && above?.topic === 'tax' && entry.wording.cues.has('total'), 0, 'all taxes'],
     [minor < 0, 3, 'negative'],
-    [above?.price?.minor === minor, 3, `again as ${text.slice(0, start)}`],
+    [above?.price?.minor === minor, 4.2, `again as ${text.slice(0, start)}`],
   ];
   const [, cost, sort] = excuses
     .filter(([applies]) => applies)

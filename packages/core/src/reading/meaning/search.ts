@@ -13,47 +13,40 @@ import {
   type Step,
 } from './path';
 import { choiceAt, type Choice, type Role } from './roles';
-import { landmarksOf } from './totals';
+import { landmarksOf, type Landmarks } from './totals';
 
 export interface Solution {
   cost: number;
   steps: Step[];
 }
 
-/** Paths kept from row to row, which keeps the time linear. */
-const BEAM = 96;
+/** Paths kept from row to row, which keeps the time linear. Most receipts need only a few. */
+const BEAM = { narrow: 4, wide: 96 };
+const OBVIOUS = 1;
 /** How far behind the plainest path another may fall for the sake of adding up. */
 const CREDIBLE = 8;
 /** What it costs to accept that the sums are off. */
 const GIVING_UP = { subtotal: CREDIBLE, total: 9.5, noTotal: 11 };
+const HOPELESS = 12;
 const TOTAL_ABOVE = 2.5;
 
-/** Every way on from the paths, which come cheapest first, through one row. */
-function* advance(paths: readonly Path[], at: number, entry: Entry, choice: Choice) {
-  const leader = paths[0]!;
-  const limit =
-    leader.cost +
-    CREDIBLE +
-    Math.min(
-      ...choice.roles
-        .filter(({ act }) => !isCheck(act))
-        .map((role) => costOfStep(leader, role, entry, choice)),
-    );
+/** Every way on through one row from the paths, which come cheapest first. */
+function advance(paths: readonly Path[], at: number, entry: Entry, choice: Choice): Path[] {
+  const next: Path[] = [];
   for (const role of choice.roles) {
     // Only what was plainly printed may stand as a sum that nothing confirms.
-    const mayBeUnmet =
-      role.slip === 0 &&
-      role.amount === entry.figures.at(-1)?.minor &&
-      (role.act !== 'total' || entry.certainty >= 0.2);
+    const isPlain = role.slip === 0 && role.amount === entry.figures.at(-1)?.minor;
+    const mayBeUnmet = isPlain && (role.act !== 'total' || entry.certainty >= 0.2);
     for (const path of paths) {
       const shortBy = shortfall(path, role);
-      if (shortBy !== 0 && !(mayBeUnmet && path === leader)) continue;
+      if (shortBy !== 0 && !(mayBeUnmet && path === paths[0])) continue;
       const cost = path.cost + costOfStep(path, role, entry, choice);
-      if (cost > limit + 2.5) continue;
+      if (cost > paths[0]!.cost + HOPELESS) continue;
       const givingUp = shortBy !== 0 && isCheck(role.act) ? GIVING_UP[role.act] : 0;
-      yield extend(path, { at, role, shortBy }, cost + givingUp, entry, choice.sort);
+      next.push(extend(path, { at, role, shortBy }, cost + givingUp, entry, choice.sort));
     }
   }
+  return next;
 }
 
 /** Some tills add the tax unseen, and print it only under the total. */
@@ -73,39 +66,46 @@ function withTaxFromBelow(steps: Step[], entries: readonly Entry[]): Step[] {
   return steps.flatMap((step) => (step === unmet ? [tax, { ...step, shortBy: 0 }] : step));
 }
 
-/** A beam search, row by row, for the least surprising roles that make the receipt add up. */
-export function solve(entries: readonly Entry[]): Solution {
-  const landmarks = landmarksOf(entries);
+function cheapestPath(
+  entries: readonly Entry[],
+  choices: readonly (Choice | null)[],
+  { total, totalAt }: Landmarks,
+  beam: number,
+): Path {
   let paths = [START];
   let best = { ...START, cost: Infinity };
   function finish(path: Path, extra: number) {
     const cost = path.cost + extra;
     const claimsToAddUp = path.step?.role.act === 'total' && path.step.shortBy === 0;
-    if (cost < best.cost && !(claimsToAddUp && cost >= paths[0]!.cost + CREDIBLE))
-      best = { ...path, cost };
+    const isCredible = !claimsToAddUp || cost < paths[0]!.cost + CREDIBLE;
+    if (isCredible && cost < best.cost) best = { ...path, cost };
   }
 
-  for (const [at, entry] of entries.entries()) {
-    if (paths[0]!.cost >= best.cost) break;
-    const choice = choiceAt(entries, at, landmarks);
-    if (!choice) continue;
+  choices.forEach((choice, at) => {
+    if (!choice || paths[0]!.cost >= best.cost) return;
     const cheapest = new Map<number, Path>();
-    for (const path of advance(paths, at, entry, choice)) {
+    for (const path of advance(paths, at, entries[at]!, choice)) {
       const state = path.sum * PARTS.length + PARTS.indexOf(path.part);
       if (path.step!.role.act === 'total') finish(path, costOfEnding(entries, at, path));
       else if (path.cost < (cheapest.get(state)?.cost ?? Infinity)) cheapest.set(state, path);
     }
-    paths = [...cheapest.values()].sort((a, b) => a.cost - b.cost).slice(0, BEAM);
-  }
+    paths = [...cheapest.values()].sort((a, b) => a.cost - b.cost).slice(0, beam);
+  });
 
-  const { total, totalAt: at } = landmarks;
-  for (const path of paths.filter(
-    (path) =>
-      path.sum === total && stepsOf(path).some((step) => step.at > at && isCounted(step.role.act)),
-  )) {
-    const role: Role = { act: 'total', amount: path.sum, cost: TOTAL_ABOVE, slip: 0 };
-    finish(extend(path, { at, role, shortBy: 0 }, path.cost, entries[at]!, null), TOTAL_ABOVE);
+  const summing = paths.find(({ sum }) => sum === total);
+  if (summing && stepsOf(summing).some(({ at, role }) => at > totalAt && isCounted(role.act))) {
+    const role: Role = { act: 'total', amount: summing.sum, cost: TOTAL_ABOVE, slip: 0 };
+    finish({ ...summing, step: { at: totalAt, role, shortBy: 0 }, previous: summing }, role.cost);
   }
   finish(paths[0]!, GIVING_UP.noTotal + (total === undefined ? 0 : CREDIBLE));
+  return best;
+}
+
+/** A beam search, row by row, for the least surprising roles that make the receipt add up. */
+export function solve(entries: readonly Entry[]): Solution {
+  const landmarks = landmarksOf(entries);
+  const choices = entries.map((_, at) => choiceAt(entries, at, landmarks));
+  const quick = cheapestPath(entries, choices, landmarks, BEAM.narrow);
+  const best = quick.cost <= OBVIOUS ? quick : cheapestPath(entries, choices, landmarks, BEAM.wide);
   return { cost: best.cost, steps: withTaxFromBelow(stepsOf(best), entries) };
 }

@@ -84,15 +84,15 @@ export const percentIn = (text: string): number =>
   Number(/(\d{1,3}(?:[.,]\d{1,3})?) ?%/.exec(text)?.[1]!.replace(',', '.') ?? 0);
 
 export function notationOf(texts: readonly string[], minorExponent: number): Notation {
-  const rowsEndingIn = (pattern: RegExp) => texts.filter((text) => pattern.test(text)).length;
-  const two = rowsEndingIn(/(^|[^\d.:])(\d+[.,]\d{3}|\d*)[.,]\d\d\D{0,5}$/);
-  const three = rowsEndingIn(/\d[.,]\d{3}\D{0,3}$/);
-  const whole = rowsEndingIn(/( {2}|[¥$€£])[1-9]\d{1,5}\D{0,2}$/);
+  const rowsLike = (pattern: RegExp) => texts.filter((text) => pattern.test(text)).length;
+  const two = rowsLike(/(^|[^\d.:])(\d+[.,]\d{3}|\d*)[.,]\d\d\D{0,5}$|^\d+[.,]\d\d \D+$/);
+  const three = rowsLike(/\d[.,]\d{3}\D{0,3}$/);
+  const whole = rowsLike(/( {2}|[¥$€£])[1-9]\d{1,5}\D{0,2}$/);
   const hasCents = minorExponent >= 2 && two > three / 2 + whole / 4;
   return {
     printedDecimals: minorExponent === 3 && three > two ? 3 : hasCents ? 2 : 0,
     minorExponent,
-    signed: rowsEndingIn(/\$\d+[.,]\d\d\D{0,5}$/) >= two / 2,
+    signed: rowsLike(/\$\d+[.,]\d\d\D{0,5}$/) >= two / 2,
   };
 }
 
