@@ -1,5 +1,5 @@
 import { analyse, readingOf } from './parse-receipt';
-import { secondLookAt } from './second-look';
+import { looksAt, mergeLooks } from './second-look';
 import type { Reading, ReadingContext, RecognizeOptions, Recognizer } from './types';
 
 /** The first look's share of the progress bar. */
@@ -23,16 +23,17 @@ export async function readSource(
 
   const { lines } = await recognizer.recognize(path, stage(0, FIRST_LOOK));
   let analysis = analyse(lines, context.currency);
-  const look = analysis.cost > CONVINCING && secondLookAt(lines, analysis);
-  if (look) {
+  const looks = analysis.cost > CONVINCING ? looksAt(analysis) : [];
+  if (looks.length > 0) {
+    const regions = looks.map(({ region }) => region);
     const again = await recognizer
-      .recognize(path, { ...stage(FIRST_LOOK, 1), regions: look.regions })
+      .recognize(path, { ...stage(FIRST_LOOK, 1), regions })
       .catch((error: unknown) => {
         if (signal?.aborted) throw error;
         // The first look is still worth having.
         return { lines: [] };
       });
-    const merged = look.merge(again.lines);
+    const merged = mergeLooks(lines, looks, again.lines);
     analysis = analyse(merged.lines, context.currency, merged.others);
   }
   report(1);

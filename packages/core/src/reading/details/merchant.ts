@@ -1,5 +1,5 @@
 import type { Entry } from '../meaning/entry';
-import { LETTERS } from '../words/cues';
+import { LETTERS, wordingOf } from '../words/cues';
 import { ADDRESS, GREETING, NO_NAME, TRADE, WEBSITE } from '../words/letterhead';
 
 const HEAD_ROWS = 20;
@@ -20,7 +20,9 @@ function nameIn(text: string): string {
 const lettersOf = (text: string) => text.replace(NOT_LETTERS, '').toLowerCase();
 
 function looksLikeName(name: string): boolean {
-  const isAddress = ADDRESS.test(name) && !TRADE.test(name);
+  const isAddress = ADDRESS.test(name) && (/\d$/.test(name) || !TRADE.test(name));
+  const { cues, purity } = wordingOf(name);
+  if (cues.has('tender') && purity > 0.6) return false;
   return (
     lettersOf(name).length >= Math.max(2, name.length / 2) && !NO_NAME.test(name) && !isAddress
   );
@@ -68,15 +70,9 @@ export function merchantOf(all: readonly Entry[], firstItem: number): string | n
   const headRows = Math.min(HEAD_ROWS, firstItem);
   const entries = [...all.slice(0, headRows), ...all.slice(headRows).slice(-FOOT_ROWS)];
   const texts = entries.map(({ text }) => lettersOf(text));
-  const names = entries.map(({ text, price, row, wording }, at) => {
+  const names = entries.map(({ text, price, row }, at) => {
     const isLegible = row.some(({ line }) => line.confidence > 0.45);
-    const name =
-      isLegible &&
-      !price &&
-      !(wording.cues.has('tender') && wording.purity > 0.35) &&
-      (at < headRows || GREETING.test(text))
-        ? nameIn(text)
-        : '';
+    const name = isLegible && !price && (at < headRows || GREETING.test(text)) ? nameIn(text) : '';
     return looksLikeName(name) ? name : '';
   });
   const scores = names.map((name, at) => (name ? scoreOf(name, at, entries, texts) : 0));

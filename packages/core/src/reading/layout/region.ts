@@ -1,6 +1,6 @@
-import type { Corners } from '../../model/types';
+import type { Corners, Point } from '../../model/types';
 import type { RecognizedLine, Region } from '../types';
-import { axesOf, isPlaced } from './upright';
+import { across, axesOf, down, isPlaced } from './upright';
 
 const onPage = (fraction: number) => Math.round(Math.min(1, Math.max(0, fraction)) * 1e4) / 1e4;
 
@@ -18,4 +18,22 @@ export function regionAround(lines: readonly RecognizedLine[]): Region | null {
   const { min, max } = Math;
   const corners: Corners = [corner(min, min), corner(max, min), corner(max, max), corner(min, max)];
   return corners.some(({ x, y }) => Number.isNaN(x + y)) ? null : { page, corners };
+}
+
+/** A line's own region, widened to the left and moved down, by fractions of its size. */
+export function regionLike(
+  line: RecognizedLine,
+  { wider, lower }: { wider: number; lower: number },
+): Region | null {
+  if (!isPlaced(line) || !Number.isFinite(wider + lower)) return null;
+  const [u, v] = [across(line.corners), down(line.corners)];
+  const moved = ({ x, y }: Point, left: number) => ({
+    x: x - left * u.x + lower * v.x,
+    y: y - left * u.y + lower * v.y,
+  });
+  const [a, b, c, d] = line.corners;
+  return {
+    page: line.page ?? 1,
+    corners: [moved(a, wider), moved(b, 0), moved(c, 0), moved(d, wider)],
+  };
 }

@@ -46,6 +46,8 @@ export const START: Path = {
 };
 
 const HABITS_KEPT = 8;
+/** An item that costs just what all before it do is likelier their subtotal. */
+const COINCIDENCE = 2.5;
 const SAME_SLIP = 0.2;
 const CHANGE_OF_HABIT = 0.5;
 
@@ -81,7 +83,13 @@ export function costOfStep(
   if (cancels || isHugeCharge) return Infinity;
   const isItem = act === 'item';
   const place = isItem && path.isInterleaved ? 0 : costOfPlace(act, entry, path.part);
-  return surprise + place + (isItem && slip === path.slip ? Math.min(slip, SAME_SLIP) : slip);
+  const coincidence = isItem && path.terms > 2 && amount === path.sum ? COINCIDENCE : 0;
+  return (
+    surprise +
+    place +
+    coincidence +
+    (isItem && slip === path.slip ? Math.min(slip, SAME_SLIP) : slip)
+  );
 }
 
 export function extend(

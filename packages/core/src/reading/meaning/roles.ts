@@ -74,6 +74,7 @@ export function choiceAt(
   const reluctance = cost === 0 && printed > 0 ? RELUCTANCE : 0;
   const isEcho = at >= landmarks.totalAt && printed === landmarks.total;
   const roles = [...amounts]
+    .filter(([minor, slip]) => slip === 0 || minor <= landmarks.ceiling || says(entry))
     .flatMap(([minor, slip]) => rolesFor(minor, slip, entry))
     .filter(({ act }) => !(isEcho && says(entry)) || act === 'total' || act === 'subtotal')
     .map((role) => ({ ...role, cost: role.cost + reluctance }));
