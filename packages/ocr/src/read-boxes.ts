@@ -1,9 +1,10 @@
 import { sumOf } from '@tallyslip/core';
 import { upsideDown, type Box } from './box';
 import type { Text } from './decode';
-import { carefulLook, quickLook, USUAL_DENSITY, type Look } from './looks';
+import { carefulLook, quickLook, UNMEASURED_PRINT, type Look, type Print } from './looks';
 import { weightedMedian } from './median';
 import type { Sheet } from './sheet';
+import { textHeightOf } from './text-boxes';
 
 export interface ReadBox extends Text {
   box: Box;
@@ -15,6 +16,8 @@ const BATCH = 6;
 const SAMPLES = 3;
 const SURELY_UPRIGHT = 0.85;
 const SURE = 0.9;
+/** What could be part of an amount or a date. */
+const FIGURE = /^.{0,7}\d.{0,3}$|\d[.,/-] ?\d/;
 const LEAST_DENSITY = 1.4;
 
 async function read(sheet: Sheet, boxes: readonly Box[], look: Look) {
@@ -40,7 +43,7 @@ const confidenceOf = (texts: readonly Text[]) =>
 
 /** Reads a few boxes, to learn which way up the print is and how narrow. */
 async function readSamples(sheet: Sheet, boxes: readonly Box[]) {
-  const look = quickLook(USUAL_DENSITY);
+  const look = quickLook(UNMEASURED_PRINT);
   const upright = await read(sheet, boxes, look);
   const isSure = confidenceOf(upright) >= SURELY_UPRIGHT;
   const turned = isSure ? upright : await read(sheet, boxes.map(upsideDown), look);
@@ -55,13 +58,13 @@ async function readSamples(sheet: Sheet, boxes: readonly Box[]) {
 }
 
 /** Reads quickly, then carefully where a figure is in doubt, and keeps the surer reading. */
-async function readSurely(sheet: Sheet, boxes: readonly Box[], density: number) {
-  const texts = await read(sheet, boxes, quickLook(density));
-  const doubtful = texts.filter(({ text, confidence }) => confidence < SURE && /\d/.test(text));
+async function readSurely(sheet: Sheet, boxes: readonly Box[], print: Print) {
+  const texts = await read(sheet, boxes, quickLook(print));
+  const doubtful = texts.filter(({ text, confidence }) => confidence < SURE && FIGURE.test(text));
   const again = await read(
     sheet,
     doubtful.map(({ box }) => box),
-    carefulLook(density),
+    carefulLook(print),
   );
   return texts.map(
     (first) =>
@@ -76,10 +79,11 @@ export async function readBoxes(sheet: Sheet, boxes: readonly Box[], onProgress:
   const sorted = [...boxes].sort((a, b) => oddness(a) - oddness(b));
   const { samples, isUpsideDown, density } = await readSamples(sheet, sorted.slice(0, SAMPLES));
   const rest = sorted.slice(SAMPLES).map((box) => (isUpsideDown ? upsideDown(box) : box));
-  const texts = await inBatches(rest, onProgress, (batch) => readSurely(sheet, batch, density));
+  const print = { density, boxHeight: textHeightOf(boxes) ?? Infinity };
+  const texts = await inBatches(rest, onProgress, (batch) => readSurely(sheet, batch, print));
   return [...samples, ...texts];
 }
 
 /** The second look: reads each box again, larger, and keeps their order. */
 export const rereadBoxes = (sheet: Sheet, boxes: readonly Box[], onProgress: Progress) =>
-  inBatches(boxes, onProgress, (batch) => read(sheet, batch, carefulLook(USUAL_DENSITY)));
+  inBatches(boxes, onProgress, (batch) => read(sheet, batch, carefulLook(UNMEASURED_PRINT)));
