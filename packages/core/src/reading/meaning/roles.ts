@@ -21,6 +21,10 @@ export interface Choice {
   sort: string | null;
   /** The row repeats the total, which before the first item means nothing. */
   isEcho: boolean;
+  /** Only what was plainly printed may stand as a sum that nothing confirms. */
+  plainAmount: Minor | undefined;
+  /** Its words alone make it the likeliest total. */
+  mayBeTotal: boolean;
   /** The rate printed on a row with no keyword, or 0. */
   percent: number;
 }
@@ -90,5 +94,15 @@ export function choiceAt(
     roles.push({ act: 'item', amount: printed, cost: 1, slip: 0 });
   }
   const isTaxColumn = entries[at - 1]?.text.includes('%');
-  return { roles, sort, isEcho, percent: says(entry) || isTaxColumn ? 0 : percentIn(entry.text) };
+  return {
+    roles,
+    sort,
+    isEcho,
+    plainAmount: entry.figures.at(-1)?.minor,
+    mayBeTotal:
+      landmarks.total === undefined
+        ? entry.certainty >= 0.2
+        : says(entry, 'total', 'due', 'rounding'),
+    percent: says(entry) || isTaxColumn ? 0 : percentIn(entry.text),
+  };
 }

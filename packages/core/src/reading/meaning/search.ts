@@ -34,9 +34,8 @@ const TOTAL_ABOVE = 2.5;
 function advance(paths: readonly Path[], at: number, entry: Entry, choice: Choice): Path[] {
   const next: Path[] = [];
   for (const role of choice.roles) {
-    // Only what was plainly printed may stand as a sum that nothing confirms.
-    const isPlain = role.slip === 0 && role.amount === entry.figures.at(-1)?.minor;
-    const mayBeUnmet = isPlain && (role.act !== 'total' || entry.certainty >= 0.2);
+    const mayBeUnmet =
+      role.amount === choice.plainAmount && (role.act !== 'total' || choice.mayBeTotal);
     for (const path of paths) {
       const shortBy = shortfall(path, role);
       if (shortBy !== 0 && !(mayBeUnmet && path === paths[0])) continue;
