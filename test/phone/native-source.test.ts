@@ -90,4 +90,6 @@ test('Android and the dev host run one ONNX Runtime, from before its telemetry',
   const [, version, minor] = /onnxruntime-android:(1\.(\d+)\.\d+)'/.exec(gradle)!;
   expect(dependencies['onnxruntime-node']).toBe(version);
   expect(Number(minor)).toBeLessThan(29);
+  // An earlier one ignores the setting that turns KleidiAI off.
+  expect(Number(minor)).toBeGreaterThanOrEqual(25);
 });
