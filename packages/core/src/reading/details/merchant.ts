@@ -8,7 +8,8 @@ const FOOT_ROWS = 30;
 const PLAUSIBLE = 3;
 const NOT_LETTERS = new RegExp(`[^${LETTERS}]+`, 'g');
 /** A branch number, a registration number or a heading after the name. */
-const SUFFIX = /\s*(\([\d-]+\w?\)|#\s?\d+.*|\d{5}.*|(tax )?(invoice|receipt)|\b(phone|tel)\b.*)$/i;
+const SUFFIX =
+  /\s*(\([\d-]+\w?\)|(#|\bno[.:])\s?\d+.*|\d{5}.*|(tax )?(invoice|receipt)|\b(phone|tel)\b.*)$/i;
 const EDGES = /^[\s*=~:!.,#-]+|[\s*=~:!,/(-]+$/g;
 
 function nameIn(text: string): string {
@@ -58,7 +59,7 @@ function scoreOf(
 
 /** "Luigi" above "Pizza Kitchen" is one name. */
 function joined(upper: string | undefined, lower: string | undefined): string | null {
-  if (!upper || !lower || ![upper, lower].every((half) => /^\D{4,20}$/.test(half))) return null;
+  if (!upper || !lower || ![upper, lower].every((half) => /^\D{4,20}\d*$/.test(half))) return null;
   const isRepeated = lettersOf(lower).includes(lettersOf(upper).slice(0, 4));
   const isSlogan = / [a-z]{3}/.test(upper);
   return TRADE.test(lower) && !TRADE.test(upper) && !isRepeated && !isSlogan

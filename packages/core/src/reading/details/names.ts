@@ -1,6 +1,7 @@
 import { says, type Entry } from '../meaning/entry';
 import type { Step } from '../meaning/path';
 import { LETTERS } from '../words/cues';
+import { NO_NAME } from '../words/letterhead';
 import { multiplierIn, splitCount } from '../words/quantity';
 
 export interface Name {
@@ -16,7 +17,7 @@ const WORD = new RegExp(`[${LETTERS}]{2}`);
 const EDGES = new RegExp(`^[^\\d${LETTERS}(#]+|[^\\d${LETTERS})%]+$`, 'g');
 /** Article numbers with their tax letters, rates, and the currency before a price. */
 const CLUTTER =
-  /\d{6,}( *[A-Z]{1,2} *$)?|^\d{4,5} (?!.*\d)|([\d.]+ *)?@.*|\b(RM|Rp|EUR|USD|CHF)\W*$/g;
+  /^\d\d? {2}| {2}R\w$|\d{6,}( *[A-Z]{1,2} *$)?|^\d{4,5} (?!.*\d)|([\d.]+ *)?@.*|\b(RM|Rp|EUR|USD|CHF)\W*$/g;
 
 const hasWord = (text: string) => WORD.test(text.replace(/\d/g, ' ').replace(UNITS, ''));
 const trimmed = (text: string) => text.replace(EDGES, '');
@@ -59,7 +60,9 @@ export function namesOf(entries: readonly Entry[], steps: readonly Step[]): Name
 
   const nameless = [...counted].filter((at) => !hasName[at]);
   const namesFound = (direction: number) =>
-    nameless.filter((at) => nameRow(at, direction) !== undefined).length;
+    nameless
+      .map((at) => nameRow(at, direction))
+      .filter((row) => row !== undefined && !NO_NAME.test(labels[row]!)).length;
   const side = namesFound(1) > namesFound(-1) ? 1 : -1;
 
   return steps.map(({ at, role: { amount } }) => {

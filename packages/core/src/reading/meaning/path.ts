@@ -84,12 +84,7 @@ export function costOfStep(
   const isItem = act === 'item';
   const place = isItem && path.isInterleaved ? 0 : costOfPlace(act, entry, path.part);
   const coincidence = isItem && path.terms > 2 && amount === path.sum ? COINCIDENCE : 0;
-  return (
-    surprise +
-    place +
-    coincidence +
-    (isItem && slip === path.slip ? Math.min(slip, SAME_SLIP) : slip)
-  );
+  return surprise + place + coincidence + (slip === path.slip ? Math.min(slip, SAME_SLIP) : slip);
 }
 
 export function extend(

@@ -268,6 +268,12 @@ describe('notations', () => {
       '800 200 400 600 tax 70 = 2070',
     ],
     ['prices before their names', '6.00 Leek soup; 4.50 Side salad; 10.50 Total', '600 450 = 1050'],
+    [
+      'supplier numbers among the prices',
+      `${'Art. 50319 | 22621; Lamp  9,99 | 0; '.repeat(3)}Summe | 29,97`,
+      '999 999 999 = 2997',
+      'EUR',
+    ],
   ])('reads %s', reads);
 });
 

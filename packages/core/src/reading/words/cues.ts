@@ -17,7 +17,7 @@ const WORD = new RegExp(`[${IDEOGRAPHS}]|[a-z\\u0370-\\u1fff\\uac00-\\ud7af]+`, 
 /** A shorter keyword counts only as a whole word, spelled right. */
 const DISTINCT_LENGTH = 5;
 /** Too short to be found misread among other words, but a tax taken for an item would add up. */
-const MISREAD_TAX = /^(ta[^x]?|t[^a]x|[^t]?ax|txt[^i]?|t[^xo]ti|tx[^t]i)$/;
+const MISREAD_TAX = /^(ta[^x]?|t[^a]x|[^tp]?ax|txt[^i]?|t[^xo]ti|tx[^t]i)$/;
 const OFTEN_JOINED = /^(tax|gst|mwst|cash|visa|tend|due)$/;
 
 /** Words without case or accents, and with the characters that recognizers confuse made one. */

@@ -85,10 +85,10 @@ export const percentIn = (text: string): number =>
 
 export function notationOf(texts: readonly string[], minorExponent: number): Notation {
   const rowsLike = (pattern: RegExp) => texts.filter((text) => pattern.test(text)).length;
-  const two = rowsLike(/(^|[^\d.:])(\d+[.,]\d{3}|\d*)[.,]\d\d\D{0,5}$|^\d+[.,]\d\d \D+$/);
+  const two = rowsLike(/(^|[^\d.:])(\d+[.,]\d{3}|\d*)[.,]\d\d(\D{0,5}| +\d\d?)$|^\d+[.,]\d\d \D+$/);
   const three = rowsLike(/\d[.,]\d{3}\D{0,3}$/);
   const whole = rowsLike(/( {2}|[¥$€£])[1-9]\d{1,5}\D{0,2}$/);
-  const hasCents = minorExponent >= 2 && two > three / 2 + whole / 4;
+  const hasCents = minorExponent >= 2 && two > three / 2 + Math.min(2.5, whole / 4);
   return {
     printedDecimals: minorExponent === 3 && three > two ? 3 : hasCents ? 2 : 0,
     minorExponent,

@@ -73,7 +73,7 @@ export const KEYWORDS: Record<string, Partial<Record<Cue, string>>> = {
     saved: 'gespart, ersparnis, sie sparen',
     void: 'storno, sofortstorno, retoure, rückgabe',
     deposit: 'pfand',
-    bottleReturn: 'leergut, pfandbon, pfandrückgabe',
+    bottleReturn: 'leergut, leerg, pfandbon, pfandrückgabe',
     tender: 'bar, bargeld, barzahlung, gegeben, geg, karte, kartenzahlung, ec, girocard, bezahlt',
     voucher: 'gutschein',
     department: 'speisen, getränke',

@@ -29,7 +29,7 @@ export const NO_NAME = new RegExp(
     receipt, invoice, welcome, thank, order, table, server, cashier, guest, check, copy, survey,
     feedback, customer, duplicate, reprint, www, \\.com, @, :, rechnung, quittung, beleg, fa[ct]tur,
     ticket, scontrino, documento, struk, [領领][収收], 小票, 发票`)}|\\b${anyOf(`
-    your?, our, we, us, please, qty, price, dine in, eat in, date, take out, to go, ^store\\W*(\\d+|$)`)}\\b`,
+    your?, our, we, us, please, qty, price, dine in, eat in, carry out, drive thru, date, ^sale, take out, to go, ^store\\W*(\\d+|$)`)}\\b`,
   'i',
 );
 
