@@ -13,6 +13,8 @@ export default defineConfig({
   reporter: [['list'], ['json', { outputFile: 'test-results/browser.json' }]],
   forbidOnly: !!CI,
   fullyParallel: true,
+  // They share one host, and a container may report far more cores than it has.
+  workers: 2,
   // Long enough for real recognition and printing on a slow, busy machine.
   timeout: 300_000,
   expect: { timeout: 60_000 },
