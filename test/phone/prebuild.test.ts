@@ -11,6 +11,7 @@ import { APP, expoTool, linkedModules, ROOT } from '../../dev/phone-build';
 const folder = mkdtempSync(join(tmpdir(), 'tallyslip-prebuild-'));
 const copy = join(folder, 'app');
 const written = (path: string) => readFileSync(join(copy, path), 'utf8');
+const installed = (path: string) => readFileSync(join(ROOT, 'node_modules', path), 'utf8');
 
 beforeAll(async () => {
   for (const name of ['app.json', 'package.json', 'assets', 'plugins']) {
@@ -103,6 +104,16 @@ describe('iOS', () => {
     expect(parsed('Info.plist')).not.toHaveProperty('UIFileSharingEnabled');
     expect(parsed('Info.plist')).not.toHaveProperty('LSSupportsOpeningDocumentsInPlace');
     expect(parsed('Tallyslip.entitlements')).toEqual({});
+  });
+
+  test('the database is in the folder that we keep out of backups, and the settings stay out', () => {
+    expect(installed('expo-sqlite/ios/SQLiteModule.swift')).toContain(
+      'documentDirectory?.appendingPathComponent("SQLite")',
+    );
+    expect(installed('@react-native-async-storage/async-storage/ios/RNCAsyncStorage.mm')).toContain(
+      'isExcludedFromBackup = @YES',
+    );
+    expect(parsed('Info.plist')).not.toHaveProperty('RCTAsyncStorageExcludeFromBackup');
   });
 
   test('the privacy manifest declares no tracking, no collection and four reasons', () => {
