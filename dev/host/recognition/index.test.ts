@@ -96,6 +96,25 @@ test.each([
   expect(text.split('\n')).toEqual(rows.map((row) => row.join(' ')));
 });
 
+test('reads small print that is far away in a large photo', async () => {
+  const rows = priceList(20);
+  const input = await printed(rows, { pitch: 24 }).toBuffer();
+  const photo = await blank(3000, 4000).composite([{ input }]).jpeg().toBuffer();
+  const { text } = await recognizer.recognize(fileOf(photo));
+  expect(text.split('\n')).toEqual(rows.map((row) => row.join(' ')));
+});
+
+test('keeps repeated digits in narrow print', async () => {
+  const rows = [
+    ['Coffee beans roasted', '1100.00'],
+    ['Green tea leaves', '22.00'],
+    ['Peppers and apples', '3000.55'],
+  ];
+  const narrow = printed(rows).resize(460, 220, { fit: 'fill' });
+  const { text } = await recognizer.recognize(fileOf(await narrow.toBuffer()));
+  expect(text.split('\n')).toEqual(rows.map((row) => row.join(' ')));
+});
+
 test('reads the first 5 of 500 pages', async () => {
   const { lines } = await recognizer.recognize(fileOf(pdfOf(500)));
   expect(lines).toMatchObject([1, 2, 3, 4, 5].map((page) => ({ page, text: `Page ${page}` })));

@@ -7,6 +7,8 @@ export type Text = Pick<RecognizedLine, 'text' | 'confidence'>;
 const BLANK = 0;
 /** The weights learned mostly from Chinese, and so rate a space between words too low. */
 const LIKELY_SPACE = 0.06;
+/** Fixed-width print leaves room around an amount's mark, which then looks like a space too. */
+const SPACED_MARK = /(\d)\t?([.,])\t?(?=\d{2,3}(?!\d))/g;
 
 /** The character of each class: a blank, the alphabet's lines, then a space. */
 export const charactersOf = (alphabet: string): string[] => [
@@ -26,11 +28,15 @@ export function decode({ classes, scores, spaces }: Steps, characters: readonly 
     } else if (found === classes[step - 1]) {
       best.push(Math.max(best.pop()!, scores[step]!));
     } else {
-      if (text && space >= LIKELY_SPACE) text += ' ';
+      // A tab stands for a space that came second, until its neighbours are known.
+      if (text && space >= LIKELY_SPACE) text += space > 0.5 ? ' ' : '\t';
       text += characters[found];
       best.push(scores[step]!);
       space = 0;
     }
   });
-  return { text, confidence: text ? sumOf(best, (score) => score) / best.length : 0 };
+  return {
+    text: text.replace(SPACED_MARK, '$1$2').replace(/\t/g, ' '),
+    confidence: text ? sumOf(best, (score) => score) / best.length : 0,
+  };
 }

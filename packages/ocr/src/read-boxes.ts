@@ -15,7 +15,8 @@ export type Progress = (fraction: number) => void;
 const BATCH = 6;
 const SAMPLES = 3;
 const SURELY_UPRIGHT = 0.85;
-const SURE = 0.9;
+const SURE_FIGURE = 0.9;
+const SURE_WORDS = 0.82;
 /** What could be part of an amount or a date. */
 const FIGURE = /^.{0,7}\d.{0,3}$|\d[.,/-] ?\d/;
 const LEAST_DENSITY = 1.4;
@@ -57,10 +58,12 @@ async function readSamples(sheet: Sheet, boxes: readonly Box[]) {
   return { samples, isUpsideDown, density: Math.max(LEAST_DENSITY, density ?? 0) };
 }
 
-/** Reads quickly, then carefully where a figure is in doubt, and keeps the surer reading. */
-async function readSurely(sheet: Sheet, boxes: readonly Box[], print: Print) {
-  const texts = await read(sheet, boxes, quickLook(print));
-  const doubtful = texts.filter(({ text, confidence }) => confidence < SURE && FIGURE.test(text));
+const isDoubtful = ({ text, confidence }: Text) =>
+  FIGURE.test(text) ? confidence < SURE_FIGURE : confidence < SURE_WORDS && text.length > 2;
+
+/** Reads what is in doubt again, carefully, and keeps the surer reading. */
+async function checked(sheet: Sheet, texts: readonly ReadBox[], print: Print) {
+  const doubtful = texts.filter(isDoubtful);
   const again = await read(
     sheet,
     doubtful.map(({ box }) => box),
@@ -80,8 +83,10 @@ export async function readBoxes(sheet: Sheet, boxes: readonly Box[], onProgress:
   const { samples, isUpsideDown, density } = await readSamples(sheet, sorted.slice(0, SAMPLES));
   const rest = sorted.slice(SAMPLES).map((box) => (isUpsideDown ? upsideDown(box) : box));
   const print = { density, boxHeight: textHeightOf(boxes) ?? Infinity };
-  const texts = await inBatches(rest, onProgress, (batch) => readSurely(sheet, batch, print));
-  return [...samples, ...texts];
+  const texts = await inBatches(rest, onProgress, async (batch) =>
+    checked(sheet, await read(sheet, batch, quickLook(print)), print),
+  );
+  return [...(await checked(sheet, samples, print)), ...texts];
 }
 
 /** The second look: reads each box again, larger, and keeps their order. */

@@ -59,7 +59,8 @@ const aligned = (angle: number, towards: number) =>
 
 /** The axis along which most of the text runs. It cannot tell upright from upside down. */
 export function mainAngle(boxes: readonly Box[]): number {
-  const weightOf = ({ width, height }: Box) => Math.max(0, width - height);
+  // Capped, or a column of prices that was taken for one text would outvote its rows.
+  const weightOf = ({ width, height }: Box) => Math.max(0, Math.min(LONG, width / height - 1));
   // Doubling makes opposite directions agree.
   const pull = (part: (angle: number) => number) =>
     sumOf(boxes, (box) => weightOf(box) * part(2 * box.angle));
@@ -83,7 +84,7 @@ function slantAt({ x, y }: Box, guides: readonly Box[]): number {
 export function textBoxes(blobs: readonly Blob[]): Box[] {
   const texts = blobs.filter(isText);
   const axes = texts.map((blob) => coreOf(blob, axisOf(blob)));
-  const main = mainAngle(axes.filter(isLong));
+  const main = mainAngle(axes);
   const cores = axes.map((core) => ({ ...core, angle: aligned(core.angle, main) }));
   const isGuide = (core: Box) => isLong(core) && Math.abs(core.angle - main) < Math.PI / 6;
   const guides = cores.filter(isGuide);
