@@ -6,6 +6,7 @@ import {
   type Recognition,
   type RecognizedLine,
 } from '@tallyslip/core/reading';
+import { expect } from 'vitest';
 import { EN_US } from './ledgers';
 
 const COLUMNS = 44;
@@ -42,8 +43,12 @@ export const contextIn = (currencyCode = 'USD', locale = EN_US): ReadingContext 
   today: '2027-01-08',
 });
 
+/** Semicolons part rows too. */
 export const read = (text: string, currencyCode = 'USD', locale = EN_US): Reading =>
-  parseReceipt(recognitionOf(printed(text)), contextIn(currencyCode, locale));
+  parseReceipt(
+    recognitionOf(printed(text.replaceAll('; ', '\n'))),
+    contextIn(currencyCode, locale),
+  );
 
 /** A reading's money at a glance: `600 400 tax 101 = 1101`. */
 export const sumsOf = ({ lines, adjustments, totalMinor }: Reading): string =>
@@ -52,3 +57,9 @@ export const sumsOf = ({ lines, adjustments, totalMinor }: Reading): string =>
     ...adjustments.map(({ kind, amountMinor }) => `${kind} ${amountMinor}`),
     `= ${totalMinor}`,
   ].join(' ');
+
+export const MEAL = 'Soup | 6.00; Salad | 4.50';
+
+/** The body of a table of cases. */
+export const reads = (_trap: string, rows: string, sums: string, currencyCode = 'USD') =>
+  expect(sumsOf(read(rows, currencyCode))).toBe(sums);

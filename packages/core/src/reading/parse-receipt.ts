@@ -5,7 +5,6 @@ import { dateOf } from './details/date';
 import { merchantOf } from './details/merchant';
 import type { Row } from './layout/box';
 import { rowsOf } from './layout/rows';
-import { doubtfulRows } from './meaning/doubts';
 import { entriesOf } from './meaning/entries';
 import { textOf, type Entry, type OtherReadings } from './meaning/entry';
 import { solve, type Solution } from './meaning/search';
@@ -58,7 +57,7 @@ export function readingOf({ entries, steps, foreign }: Analysis, context: Readin
       entries.map(({ text }) => text),
       { ...context, currency: foreign ?? context.currency },
     ),
-    ...billOf(entries, steps, doubtfulRows(entries, steps)),
+    ...billOf(entries, steps),
     ...(foreign && { foreign }),
   };
 }

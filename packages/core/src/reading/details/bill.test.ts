@@ -1,8 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { read } from '../../../../../test/support/printed';
 
-const readRows = (rows) => read(rows.replaceAll('; ', '\n'));
-
 describe('descriptions and quantities', () => {
   it.each([
     ['a count in front', '2 Soup | 6.00; 3x Bun | 4.50; 1Tea | 2.00', ['2 Soup', '3 Bun', '1 Tea']],
@@ -37,15 +35,25 @@ describe('descriptions and quantities', () => {
       '7 Grain Loaf | 6.00; 10 oz Steak | 4.50; Cola 0.33 | 2.00',
       ['1 7 Grain Loaf', '1 10 oz Steak', '1 Cola'],
     ],
+    [
+      'a rate in brackets',
+      'Soup (2 @3.00) | 6.00; Ro11s (3 @1.50) | 4.50; Tea | 2.00',
+      ['2 Soup', '3 Rolls', '1 Tea'],
+    ],
+    [
+      'a name that wraps',
+      '2 Leek and potato soup;   with bread | 6.00; 3 Bun | 4.50; 1 Tea | 2.00',
+      ['2 Leek and potato soup with bread', '3 Bun', '1 Tea'],
+    ],
   ])('reads %s', (_layout, rows, expected) => {
-    const { lines } = readRows(`${rows}; Total | 12.50`);
+    const { lines } = read(`${rows}; Total | 12.50`);
     expect(lines.map(({ quantity, description }) => `${quantity} ${description}`)).toEqual(
       expected,
     );
   });
 
   it('labels each charge as printed', () => {
-    const { adjustments } = readRows(
+    const { adjustments } = read(
       'Soup | 10.00; Service 12.5% | 1.25; City Tax: | $0.20; Total | 11.45',
     );
     expect(adjustments).toEqual([
@@ -127,8 +135,18 @@ describe('what belongs to an item', () => {
       'Coffee | 9.00; Milk | 3.00; Discount | -2.00; Total | 10.00',
       ['Coffee', 'Milk', 'discount'],
     ],
+    [
+      'a comp named on the row above',
+      'Coffee | 9.00; Milk | 3.00; Subtotal | 12.00; Free coffee; | -9.00; Total | 3.00',
+      ['Coffee', 'Milk', 'Free coffee of Coffee'],
+    ],
+    [
+      'a coupon that is summed again below',
+      'Coffee | 9.00; Disc | -2.00; Milk | 3.00; Subtotal | 12.00; Total disc | 2.00; Total | 10.00',
+      ['Coffee', 'Disc of Coffee', 'Milk'],
+    ],
   ])('takes %s', (_what, rows, expected) => {
-    const { lines, adjustments } = readRows(rows);
+    const { lines, adjustments } = read(rows);
     const named = lines.map(({ description, followsIndex }) =>
       followsIndex === undefined
         ? description

@@ -1,11 +1,13 @@
 import { LIMITS } from '../../model/limits';
 import type { AdjustmentKind } from '../../model/types';
+import type { Row } from '../layout/box';
 import { regionAround } from '../layout/region';
+import { doubtfulRows } from '../meaning/doubts';
 import type { Entry } from '../meaning/entry';
-import type { Step } from '../meaning/path';
+import { isCounted, type Step } from '../meaning/path';
 import type { ReadAdjustment, Reading, ReadLine } from '../types';
 import { labelOf, namesOf } from './names';
-import { itemReducedBy, itemWithDeposit, type Item } from './ties';
+import { itemReducedBy, itemWithDeposit, placesIn, type Item, type Place } from './ties';
 
 function kindOf(
   { topic, wording: { cues } }: Entry,
@@ -25,59 +27,67 @@ function adjustmentOf(entry: Entry, step: Step): ReadAdjustment {
   };
 }
 
+/** Goods or bottles handed back are lines of their own. Other reductions come off the whole bill. */
+const isReturn = ({ topic }: Entry, place: Place) =>
+  topic === 'bottleReturn' ||
+  topic === 'deposit' ||
+  (place !== 'below' && (topic === 'plain' || topic === 'void' || topic === 'department'));
+
+/** Where a line is on the page, and how surely its name and its price were read. */
+function sourceOf(priceRow: Row, nameRow: Row) {
+  const name = nameRow.reduce((a, b) => (b.line.text.length > a.line.text.length ? b : a));
+  const price = priceRow.filter(({ line }) => /\d/.test(line.text)).pop() ?? name;
+  return {
+    ocrConfidence: Math.min(name.line.confidence, price.line.confidence),
+    ...regionAround([...priceRow, ...nameRow].map(({ line }) => line)),
+  };
+}
+
 /** Turns the chosen roles into lines, adjustments and a total. */
 export function billOf(
   entries: readonly Entry[],
   steps: readonly Step[],
-  doubtful: ReadonlySet<number>,
 ): Pick<Reading, 'lines' | 'adjustments' | 'totalMinor'> {
-  const doing = (...acts: string[]) => steps.filter(({ role }) => acts.includes(role.act));
-  const counted = doing('item', 'reduction', 'charge');
+  const counted = steps.filter(({ role }) => isCounted(role.act));
   const names = namesOf(entries, counted);
-  const lastItem = doing('item').at(-1)?.at ?? -1;
-  const endOfItems = doing('subtotal', 'charge').find(({ at }) => at > lastItem)?.at ?? Infinity;
-  const amongItems = doing('reduction').some(({ at }) => at < lastItem);
+  const doubtful = doubtfulRows(entries, steps);
+  const placeOf = placesIn(steps);
+  const lines: ReadLine[] = [];
+  const adjustments: ReadAdjustment[] = [];
+  const items: Item[] = [];
 
-  const [lines, adjustments, items]: [ReadLine[], ReadAdjustment[], Item[]] = [[], [], []];
   counted.forEach((step, index) => {
     const { act, amount: amountMinor } = step.role;
-    const entry = entries[step.at]!;
-    const { at: namedAt, ...name } = names[index]!;
-    const listed = step.at < endOfItems;
-    const place = !listed ? 'below' : amongItems ? 'among' : 'last';
+    const { at: namedAt, description, quantity } = names[index]!;
+    const [entry, nameRow, place] = [entries[step.at]!, entries[namedAt]!.row, placeOf(step.at)];
     const followed =
       act === 'item'
         ? itemWithDeposit(entry, amountMinor, items)
-        : act === 'reduction' && itemReducedBy(entry, -amountMinor, items, place);
-    const returned = ['bottleReturn', 'deposit', ...(listed ? ['plain', 'void'] : [])].includes(
-      entry.topic,
-    );
-    if (act === 'charge' || (act === 'reduction' && !followed && !returned)) {
+        : act === 'reduction' &&
+          itemReducedBy({ entry, description, size: -amountMinor, place }, items);
+    if (act === 'charge' || (act === 'reduction' && !followed && !isReturn(entry, place))) {
       adjustments.push(adjustmentOf(entry, step));
       return;
     }
-    if (followed) followed.leftMinor += Math.min(0, amountMinor);
-    else if (act === 'item')
-      items.push({
-        ...name,
-        margin: entries[namedAt]!.row[0]!.left,
-        amountMinor,
-        leftMinor: amountMinor,
-        index: lines.length,
-      });
-    const boxes = [...entry.row, ...entries[namedAt]!.row].map(({ line }) => line);
+    if (followed) {
+      followed.leftMinor += Math.min(0, amountMinor);
+    } else if (act === 'item') {
+      const margin = nameRow[0]!.left;
+      items.push({ index: lines.length, description, amountMinor, leftMinor: amountMinor, margin });
+    }
     lines.push({
-      ...name,
+      description,
+      quantity,
       amountMinor,
-      ocrConfidence: Math.min(...boxes.map(({ confidence }) => confidence)),
-      ...regionAround(boxes),
+      ...sourceOf(entry.row, nameRow),
       ...(doubtful.has(step.at) && { doubtful: true }),
       ...(followed && { followsIndex: followed.index }),
     });
   });
+
   return {
     lines: lines.slice(0, LIMITS.linesPerReceipt),
     adjustments: adjustments.slice(0, LIMITS.adjustmentsPerReceipt),
-    totalMinor: doing('total')[0]?.role.amount ?? null,
+    totalMinor: steps.find(({ role }) => role.act === 'total')?.role.amount ?? null,
   };
 }

@@ -1,47 +1,11 @@
 import type { Currency } from '../../model/types';
-import { CURRENCIES, currencyOf, findCurrency } from '../../money/currencies';
+import { currencyOf, findCurrency } from '../../money/currencies';
 import { asAside, says, type Entry } from '../meaning/entry';
+import { ALSO_WORDS, CODE_OF, SIGNS } from '../words/currency-marks';
 
-/** Signs that name one currency. $, ¥, kr and Rs are shared, and name none. */
-const SIGNS: Record<string, string> = {
-  '€': 'EUR',
-  EURO: 'EUR',
-  Euro: 'EUR',
-  '£': 'GBP',
-  '₹': 'INR',
-  '₩': 'KRW',
-  '฿': 'THB',
-  '₫': 'VND',
-  '₱': 'PHP',
-  '₺': 'TRY',
-  '₪': 'ILS',
-  '₴': 'UAH',
-  '₽': 'RUB',
-  円: 'JPY',
-  RMB: 'CNY',
-  RM: 'MYR',
-  Rp: 'IDR',
-  zł: 'PLN',
-  Kč: 'CZK',
-  SFr: 'CHF',
-  US$: 'USD',
-  CA$: 'CAD',
-  AU$: 'AUD',
-  NZ$: 'NZD',
-  HK$: 'HKD',
-  NT$: 'TWD',
-  R$: 'BRL',
-};
-const CODE_OF = new Map([
-  ...CURRENCIES.map(({ currencyCode }) => [currencyCode, currencyCode] as const),
-  ...Object.entries(SIGNS),
-]);
-/** These are words or abbreviations too: a CUP of soup, SVC for service. */
-const ALSO_WORDS =
-  /^(ALL|AMD|BAM|BOB|BHD|COP|CUP|DOP|GEL|KGS|MAD|MOP|PEN|RON|RUB|SOS|SVC|TOP|TRY)$/;
 const MARK = /[A-Z]{1,2}\$|[A-Za-złč]+|[^\w\s]/g;
-
-const KANA = /[\u3040-\u30ff]|消[費费]税|[領领][収收]/;
+/** Among Japanese words, ¥ is not the yuan. */
+const JAPANESE = /[\u3040-\u30ff]|消[費费]税|[領领][収收]/;
 
 const isTotal = (entry: Entry) => says(entry, 'total', 'due') && /\d/.test(entry.text);
 
@@ -65,7 +29,7 @@ export function foreignCurrencyOf(entries: readonly Entry[], home: Currency): Cu
   const isHeadline = ({ price }: Entry) => !price || price.minor === total?.price?.minor;
   // Another amount under the total may be a courtesy conversion.
   const bill = entries.filter((entry, at) => at <= totalAt || (entry.price && isHeadline(entry)));
-  const isYen = entries.some(({ text }) => KANA.test(text)) && total?.text.includes('¥');
+  const isYen = entries.some(({ text }) => JAPANESE.test(text)) && total?.text.includes('¥');
   const headline = [...bill.filter(isHeadline).flatMap(namedIn), ...(isYen ? ['JPY'] : [])];
   const named = [...headline, ...bill.filter((entry) => !isHeadline(entry)).flatMap(namedIn)];
 

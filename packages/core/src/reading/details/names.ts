@@ -19,9 +19,16 @@ const EDGES = new RegExp(`^[^\\d${LETTERS}(#]+|[^\\d${LETTERS})%]+$`, 'g');
 const CLUTTER =
   /^\d\d? {2}| {2}R\w$|\d{6,}( *[A-Z]{1,2} *$)?|^\d{4,5} (?!.*\d)|([\d.]+ *)?@.*|\b(RM|Rp|EUR|USD|CHF)\W*$/g;
 
+const WRAPPING_LENGTH = 20;
+
 const hasWord = (text: string) => WORD.test(text.replace(/\d/g, ' ').replace(UNITS, ''));
 const trimmed = (text: string) => text.replace(EDGES, '');
-const tidied = (text: string) => trimmed(text.replace(CLUTTER, ' ')).replace(/\s+/g, ' ');
+const tidied = (text: string) =>
+  trimmed(text.replace(CLUTTER, ' '))
+    .replace(/\s+/g, ' ')
+    // A digit inside a word is a misread letter: "Mi1ler".
+    .replace(/([a-z])(1+)(?=[a-z])/g, (_, letter, ones) => letter + 'l'.repeat(ones.length))
+    .replace(/([A-Z])0(?=[A-Z])/g, '$1O');
 
 /** A row's text without the prices that end it, or the one that starts it. */
 function withoutPrices({ text, figures, price, misreadings }: Entry, isCounted: boolean): string {
@@ -65,13 +72,25 @@ export function namesOf(entries: readonly Entry[], steps: readonly Step[]): Name
       .filter((row) => row !== undefined && !NO_NAME.test(labels[row]!)).length;
   const side = namesFound(1) > namesFound(-1) ? 1 : -1;
 
+  // "1 Slow-cooked lamb with" goes on in the row that has the price.
+  const startsItem = (at: number) => /^\d\d? +[A-Za-z]{2}/.test(labels[at] ?? '');
+  const countsLead = [...counted].some(startsItem);
+  const wrapsFromAbove = (at: number) =>
+    countsLead &&
+    !startsItem(at) &&
+    startsItem(at - 1) &&
+    !entries[at - 1]!.price &&
+    !counted.has(at - 1) &&
+    labels[at - 1]!.length > WRAPPING_LENGTH;
+
   return steps.map(({ at, role: { amount } }) => {
     const named = hasName[at] ? at : (nameRow(at, side) ?? nameRow(at, -side) ?? at);
-    const { count, name } = splitCount(labels[named]!, amount);
+    const start = wrapsFromAbove(named) ? named - 1 : named;
+    const { count, name } = splitCount(labels.slice(start, named + 1).join(' '), amount);
     const multiplier = [at, ...freeRows(at, 1), ...freeRows(at, -1)]
       .map((row) => multiplierIn(entries[row]!.text, entries[row]!.figures, amount))
       .find(Boolean);
     const quantity = multiplier ?? count ?? splitCount(labels[at]!, amount).count ?? 1;
-    return { description: tidied(name), quantity, at: named };
+    return { description: tidied(name), quantity, at: start };
   });
 }

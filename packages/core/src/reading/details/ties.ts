@@ -1,6 +1,7 @@
 import type { Minor } from '../../model/types';
 import { sumOf } from '../../money/sum';
 import type { Entry } from '../meaning/entry';
+import type { Step } from '../meaning/path';
 import { percentIn } from '../words/figures';
 
 export interface Item {
@@ -14,12 +15,31 @@ export interface Item {
   margin: number;
 }
 
+/** Between items (or on a receipt that puts reductions there), after the last, or under their sum. */
+export type Place = 'among' | 'last' | 'below';
+
+interface Reduction {
+  entry: Entry;
+  description: string;
+  size: Minor;
+  place: Place;
+}
+
 /** A void or a coupon is matched against this many items before it. */
 const REACH = 60;
 /** In heights of text. */
 const INDENT = { least: 0.7, most: 4 };
 
 const wordsIn = (text: string): string[] => text.toLowerCase().match(/[a-zà-ÿ]{4,}/g) ?? [];
+
+export function placesIn(steps: readonly Step[]): (row: number) => Place {
+  const rowsOf = (...acts: string[]) =>
+    steps.filter(({ role }) => acts.includes(role.act)).map(({ at }) => at);
+  const lastItem = rowsOf('item').pop() ?? -1;
+  const endOfItems = rowsOf('subtotal', 'charge').find((row) => row > lastItem) ?? Infinity;
+  const listed = rowsOf('reduction').some((row) => row < lastItem) ? 'among' : 'last';
+  return (row) => (row < endOfItems ? listed : 'below');
+}
 
 /** The item whose bottles a deposit is for. */
 export function itemWithDeposit(
@@ -30,23 +50,18 @@ export function itemWithDeposit(
   return items.slice(-1).find(({ amountMinor }) => topic === 'deposit' && size <= 3 * amountMinor);
 }
 
-/**
- * The item that the receipt ties a reduction to: by name, by amount, or by printing it right
- * under the item. `place` is "among" where this receipt prints reductions between its items.
- */
+/** The item that the receipt ties a reduction to: by name, by amount, or by printing it beneath. */
 export function itemReducedBy(
-  entry: Entry,
-  size: Minor,
+  { entry, description, size, place }: Reduction,
   items: readonly Item[],
-  place: 'among' | 'last' | 'below',
 ): Item | undefined {
   const { topic, text, wording, row } = entry;
   if (topic === 'bottleReturn' || topic === 'deposit') return undefined;
   const recent = items.slice(-REACH).reverse();
   const candidates = recent.filter(({ leftMinor }) => leftMinor >= size);
-  const words = wordsIn(text);
-  const named = candidates.filter(({ description }) =>
-    wordsIn(description).some((word) => words.includes(word)),
+  const words = wordsIn(description);
+  const named = candidates.filter((item) =>
+    wordsIn(item.description).some((word) => words.includes(word)),
   );
   const cancelled = [...named, ...(topic === 'void' ? candidates : [])].find(
     ({ amountMinor }) => amountMinor === size,

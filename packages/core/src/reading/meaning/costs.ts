@@ -64,6 +64,7 @@ export function costOfAct(act: Act, { topic, certainty, wording }: Entry): numbe
 export function costOfPlace(act: Act, { topic, price }: Entry, part: Part): number {
   if (act === 'charge' && part === 'paid' && topic === 'tip') return 0;
   if (act === 'subtotal' && part === 'charges' && topic !== 'subtotal') return 0;
+  if (act === 'note' && part === 'head' && topic === 'net' && price) return 1;
   // Only under a subtotal is a row with no keyword or sign likely to be a charge or a discount.
   const isUnannounced =
     (act === 'charge' || act === 'reduction') &&

@@ -1,5 +1,5 @@
-import { SLIGHT_SLIP } from '../words/figures';
 import { multiplierIn, RATE } from '../words/quantity';
+import { SLIGHT_SLIP } from '../words/slips';
 import { says, type Entry } from './entry';
 import { addsUp, isCheck, type Step } from './path';
 

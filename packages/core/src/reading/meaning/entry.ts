@@ -1,15 +1,8 @@
 import type { Row } from '../layout/box';
 import type { RecognizedLine } from '../types';
 import { wordingOf, type Wording } from '../words/cues';
-import {
-  figuresIn,
-  mendNumbers,
-  misreadingsOf,
-  SLIGHT_SLIP,
-  standsOut,
-  type Figure,
-  type Notation,
-} from '../words/figures';
+import { figuresIn, standsOut, type Figure, type Notation } from '../words/figures';
+import { mendNumbers, misreadingsOf, SLIGHT_SLIP } from '../words/slips';
 import { topicOf, type Topic } from './topics';
 
 /** A row, with what its text says. */

@@ -19,6 +19,8 @@ export interface Path {
   /** The sum at the last subtotal: a bill may have one for each seat or department. */
   checked: Minor;
   charges: Minor;
+  /** The items alone: some subtotals leave out the reductions above them. */
+  gross: Minor;
   /** How many rows make the sum. */
   terms: number;
   /** The last item's slip. Whole prices, or prices in another column, come row after row. */
@@ -37,6 +39,7 @@ export const START: Path = {
   sum: 0,
   checked: 0,
   charges: 0,
+  gross: 0,
   terms: 0,
   slip: 0,
   isInterleaved: false,
@@ -55,8 +58,10 @@ export const isCheck = (act: Act) => act === 'subtotal' || act === 'total';
 
 export const isCounted = (act: Act) => act !== 'note' && !isCheck(act);
 
-export function shortfall({ sum, checked, charges }: Path, { act, amount }: Role): Minor {
-  const isPartial = act === 'subtotal' && (amount === sum - checked || amount === sum - charges);
+export function shortfall({ sum, checked, charges, gross }: Path, { act, amount }: Role): Minor {
+  const isPartial =
+    act === 'subtotal' &&
+    (amount === sum - checked || amount === sum - charges || amount === gross);
   return isCheck(act) && !isPartial ? amount - sum : 0;
 }
 
@@ -110,6 +115,7 @@ export function extend(
     sum,
     checked: isCheck(act) ? sum : path.checked,
     charges: path.charges + (act === 'charge' ? amount : 0),
+    gross: path.gross + (act === 'item' ? amount : 0),
     terms: path.terms + Number(isCounted(act)),
     slip: act === 'item' ? slip : path.slip,
     isInterleaved:

@@ -18,42 +18,18 @@ export interface Figure {
 }
 
 const NUMBER = /[.,]?\d+(?:[.,']\d+)*/g;
+/** What follows a weight, a rate, a date or a time. */
 const MEASURE = /^ ?(%|(kg|lbs?|[1i]b|oz|ml|cl|ltr?|gal|[ap]m)\b)|^[/:-]\d(?!b)|^ \d\d?:\d\d/i;
 const MINUS_BEFORE = /(^|[^-\d])- ?(([$€£¥]|R[Mp]\.?) ?)?$|(^| {2})- {2}$/;
 const MINUS_AFTER = /^ ?€?-(?![-\d]| ?[a-z]{3})|^ ?CR\b/i;
-const LOOKS_LIKE: Record<string, string> = {
-  O: '0',
-  o: '0',
-  C: '0',
-  D: '0',
-  Q: '0',
-  l: '1',
-  I: '1',
-};
 
-/** Closes the gaps that recognizers leave inside numbers, and turns "1O.5O" into digits. */
-export const mendNumbers = (text: string): string =>
-  text
-    .replace(/[\u2010-\u2015\u2212]/g, '-')
-    .replace(/[‘’′`´]/g, "'")
-    .replace(/(^|[ -])S(?=\d+[.,]?\d\d?\b)/g, '$1$$')
-    .replace(/(\d) ?[·。、] ?(?=\d)/g, '$1.')
-    .replace(/(\d) ?([.,])[.,]? {0,2}(?=\d{2,3}(?![.,]?\d))/g, '$1$2')
-    .replace(/\b[\dOolI]{1,4}[.,][\dOoCDQlI]{2,3}\b/g, (number) =>
-      /\d/.test(number) && !/[.,]\d\d\D$|l$/.test(number)
-        ? number.replace(/[a-z]/gi, (letter) => LOOKS_LIKE[letter]!)
-        : number,
-    )
-    .replace(/(\d[.,])--?(?!\d)/g, '$100');
-
-const SHAPES = [0, 1, 2, 3].map(
-  (decimals) =>
-    new RegExp(
-      `^(\\d{1,3}([.,']\\d{2,3})*[.,']\\d{3}|${
-        decimals ? `\\d{0,7})[.,]\\d{${decimals}}` : '[1-9]\\d{0,6}|0)([.,]00)?'
-      }$`,
-    ),
-);
+/** Groups of two before the last are the Indian way. */
+const GROUPED = `\\d{1,3}([.,']\\d{2,3})*[.,']\\d{3}`;
+/** By the number of decimals printed. */
+const SHAPES = [
+  new RegExp(`^(${GROUPED}|[1-9]\\d{0,6}|0)([.,]00)?$`),
+  ...[1, 2, 3].map((decimals) => new RegExp(`^(${GROUPED}|\\d{0,7})[.,]\\d{${decimals}}$`)),
+];
 
 function minorOf(number: string, { printedDecimals, minorExponent }: Notation): Minor | null {
   if (!SHAPES[printedDecimals]!.test(number)) return null;
@@ -83,6 +59,7 @@ export function figuresIn(text: string, notation: Notation): Figure[] {
 export const percentIn = (text: string): number =>
   Number(/(\d{1,3}(?:[.,]\d{1,3})?) ?%/.exec(text)?.[1]!.replace(',', '.') ?? 0);
 
+/** By a vote among the rows' endings. */
 export function notationOf(texts: readonly string[], minorExponent: number): Notation {
   const rowsLike = (pattern: RegExp) => texts.filter((text) => pattern.test(text)).length;
   const two = rowsLike(/(^|[^\d.:])(\d+[.,]\d{3}|\d*)[.,]\d\d(\D{0,5}| +\d\d?)$|^\d+[.,]\d\d \D+$/);
@@ -103,40 +80,3 @@ export function standsOut(text: string, { start, end }: Figure, notation: Notati
   const signed = /([¥$€£₩₹฿\\]|Rp\.?) ?$/.test(before) || /^ ?[円元€]/.test(text.slice(end));
   return signed || (number.length > 1 && /(^| {2})-?$/.test(before));
 }
-
-type Slip = readonly [garbled: RegExp, repaired: string, cost: number];
-
-/** What is left of these is still plainly a price. */
-export const SLIGHT_SLIP = 0.3;
-
-/** How recognizers garble a price at the end of a row, and how far-fetched each repair is. */
-const SLIPS_WITH_CENTS: readonly Slip[] = [
-  // A tax code, or a currency sign, read as more digits.
-  [/([.,]\d\d)\d( ?[^\d\s%GLl]?)$/, '$1$2', SLIGHT_SLIP],
-  [/([.,]\d\d)\d\d$/, '$1', 1],
-  // A last zero left off.
-  [/((?:^|[ $])\d{1,3}[.,]\d)( [A-Z])?$/, '$10$2', SLIGHT_SLIP],
-  // Two columns run together.
-  [/([.,]\d\d)(\d+[.,]\d\d\D{0,3})$/, '$1 $2', SLIGHT_SLIP],
-  // The decimal mark read as another sign, or lost.
-  [/(\d)[ :;'-]{1,2}(\d\d\D{0,3})$/, '$1.$2', 1],
-  [/((?:^|[ $])\d{0,3})(\d\d *\D{0,2})$/, '$1.$2', 1.5],
-  // A whole price among prices with decimals.
-  [/((?:^| {2}|[$€£])\d{1,4})( ?[A-Z€]?)$/, '$1.00$2', 3],
-];
-const SIGN_AS_DIGIT: Slip = [/(^| )[3589](\d+[.,]\d\d\D{0,3})$/, '$1$2', 1];
-const SLIPS: readonly Slip[] = [
-  // Thousands set off by a space.
-  [/(\d) (\d{3}(?:[.,]\d\d)?\D{0,4})$/, '$1$2', 0.5],
-];
-
-/** What else the end of a row may have said. Only arithmetic can make one of these count. */
-export const misreadingsOf = (text: string, notation: Notation) =>
-  [
-    ...(notation.printedDecimals === 2 ? SLIPS_WITH_CENTS : []),
-    ...(notation.signed ? [SIGN_AS_DIGIT] : []),
-    ...SLIPS,
-  ].flatMap(([garbled, repaired, cost]) => {
-    const figure = garbled.test(text) && figuresIn(text.replace(garbled, repaired), notation).pop();
-    return figure ? [{ ...figure, cost }] : [];
-  });

@@ -3,8 +3,8 @@ import type { Figure } from './figures';
 
 const COUNT = /(?:^|[^\d.,])(\d{1,3}(?:[.,]\d{1,3})?)(?![.,]?\d| ?%)/g;
 const LEADING =
-  /^(\d{1,2})(?:[.,]0{1,3})?(?: {0,2}[xX×*] ?(?![a-z])|(?=[A-Z][a-z]{2})| +(?![\d%]|(oz|pcs?|lb|kg|for|OZ|PCS?|LB|KG|FOR)\b))/;
-const TRAILING = /(?:^| )(?:[x×] ?| )(\d{1,2})$| (\d{1,2}) ?[x×]$/i;
+  /^(\d{1,2})(?:[.,]0{1,3})?(?: {0,2}[xX×*] ?(?![a-z])|(?=[A-Z][a-z]{2})| +(?!%|\d\/|(oz|pcs?|lb|kg|for|OZ|PCS?|LB|KG|FOR)\b))/;
+const TRAILING = /(?:^| )(?:[x×] ?|[ (])(\d{1,2})$| (\d{1,2}) ?[x×]$/i;
 
 /** "3 @ 1.50", "0,792 kg x 2,49", "$10.00 each". */
 export const RATE =
