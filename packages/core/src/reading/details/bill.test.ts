@@ -45,6 +45,11 @@ describe('descriptions and quantities', () => {
       '2 Leek and potato soup;   with bread | 6.00; 3 Bun | 4.50; 1 Tea | 2.00',
       ['2 Leek and potato soup with bread', '3 Bun', '1 Tea'],
     ],
+    [
+      'unit prices alone',
+      'Soup  3.00 | 6.00; Bun  1.50 | 4.50; Cola 0.50 | 2.00',
+      ['2 Soup', '3 Bun', '1 Cola'],
+    ],
   ])('reads %s', (_layout, rows, expected) => {
     const { lines } = read(`${rows}; Total | 12.50`);
     expect(lines.map(({ quantity, description }) => `${quantity} ${description}`)).toEqual(
@@ -54,11 +59,11 @@ describe('descriptions and quantities', () => {
 
   it('labels each charge as printed', () => {
     const { adjustments } = read(
-      'Soup | 10.00; Service 12.5% | 1.25; City Tax: | $0.20; Total | 11.45',
+      'Soup | 10.00; Service 12.5% | 1.25; T1= 10.00 @ 2% City Tax: | $0.20; Total | 11.45',
     );
     expect(adjustments).toEqual([
       { kind: 'fee', label: 'Service 12.5%', amountMinor: 125 },
-      { kind: 'tax', label: 'City Tax', amountMinor: 20 },
+      { kind: 'tax', label: '2% City Tax', amountMinor: 20 },
     ]);
   });
 });
@@ -144,6 +149,11 @@ describe('what belongs to an item', () => {
       'a coupon that is summed again below',
       'Coffee | 9.00; Disc | -2.00; Milk | 3.00; Subtotal | 12.00; Total disc | 2.00; Total | 10.00',
       ['Coffee', 'Disc of Coffee', 'Milk'],
+    ],
+    [
+      'a deposit priced on the row below',
+      'Cola | 5.50; Deposit;   2 @ 0.60 | 1.20; Total | 6.70',
+      ['Cola', 'Deposit of Cola'],
     ],
   ])('takes %s', (_what, rows, expected) => {
     const { lines, adjustments } = read(rows);

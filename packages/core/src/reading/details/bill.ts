@@ -3,7 +3,7 @@ import type { AdjustmentKind } from '../../model/types';
 import type { Row } from '../layout/box';
 import { regionAround } from '../layout/region';
 import { doubtfulRows } from '../meaning/doubts';
-import type { Entry } from '../meaning/entry';
+import { says, type Entry } from '../meaning/entry';
 import { isCounted, type Step } from '../meaning/path';
 import type { ReadAdjustment, Reading, ReadLine } from '../types';
 import { labelOf, namesOf } from './names';
@@ -59,7 +59,8 @@ export function billOf(
   counted.forEach((step, index) => {
     const { act, amount: amountMinor } = step.role;
     const { at: namedAt, description, quantity } = names[index]!;
-    const [entry, nameRow, place] = [entries[step.at]!, entries[namedAt]!.row, placeOf(step.at)];
+    const [priced, named, place] = [entries[step.at]!, entries[namedAt]!, placeOf(step.at)];
+    const entry = priced.topic === 'plain' && says(named) ? named : priced;
     const followed =
       act === 'item'
         ? itemWithDeposit(entry, amountMinor, items)
@@ -72,14 +73,14 @@ export function billOf(
     if (followed) {
       followed.leftMinor += Math.min(0, amountMinor);
     } else if (act === 'item') {
-      const margin = nameRow[0]!.left;
+      const margin = named.row[0]!.left;
       items.push({ index: lines.length, description, amountMinor, leftMinor: amountMinor, margin });
     }
     lines.push({
       description,
       quantity,
       amountMinor,
-      ...sourceOf(entry.row, nameRow),
+      ...sourceOf(priced.row, named.row),
       ...(doubtful.has(step.at) && { doubtful: true }),
       ...(followed && { followsIndex: followed.index }),
     });

@@ -63,7 +63,7 @@ function datesIn(row: string): PrintedDate[] {
   return FORMS.flatMap(({ pattern, orders }) =>
     [...row.matchAll(pattern)].flatMap(([match, ...parts]) => {
       // "Nov 2026" is not the 20th of November '26.
-      if (/^[a-z]\D+(19|20)\d\d$/i.test(match)) return [];
+      if (/^[a-z]\D+(19[89]|20\d)\d$/i.test(match)) return [];
       const possible = orders.flatMap((order) => {
         const day = dayFrom(parts, order);
         return day ? [[order, day] as const] : [];

@@ -72,7 +72,7 @@ export function merchantOf(all: readonly Entry[], firstItem: number): string | n
   const entries = [...all.slice(0, headRows), ...all.slice(headRows).slice(-FOOT_ROWS)];
   const texts = entries.map(({ text }) => lettersOf(text));
   const names = entries.map(({ text, price, row }, at) => {
-    const isLegible = row.some(({ line }) => line.confidence > 0.45);
+    const isLegible = row.some(({ line, height }) => line.confidence > 0.45 && height > 0.65);
     const name = isLegible && !price && (at < headRows || GREETING.test(text)) ? nameIn(text) : '';
     return looksLikeName(name) ? name : '';
   });

@@ -2,7 +2,7 @@ import { says, type Entry } from '../meaning/entry';
 import type { Step } from '../meaning/path';
 import { LETTERS } from '../words/cues';
 import { NO_NAME } from '../words/letterhead';
-import { multiplierIn, splitCount } from '../words/quantity';
+import { countByUnitPrice, multiplierIn, splitCount } from '../words/quantity';
 
 export interface Name {
   description: string;
@@ -19,6 +19,8 @@ const EDGES = new RegExp(`^[^\\d${LETTERS}(#]+|[^\\d${LETTERS})%]+$`, 'g');
 const CLUTTER =
   /^\d\d? {2}| {2}R\w$|\d{6,}( *[A-Z]{1,2} *$)?|^\d{4,5} (?!.*\d)|([\d.]+ *)?@.*|\b(RM|Rp|EUR|USD|CHF)\W*$/g;
 
+/** A tax's code and base: "T1= 11.20 @ 6.5% Tax". */
+const WORKINGS = /\S*=|@|\$?\d+[.,]\d\d(?!\d* ?%)/g;
 const WRAPPING_LENGTH = 20;
 
 const hasWord = (text: string) => WORD.test(text.replace(/\d/g, ' ').replace(UNITS, ''));
@@ -46,7 +48,7 @@ function withoutPrices({ text, figures, price, misreadings }: Entry, isCounted: 
 }
 
 export const labelOf = (entry: Entry): string =>
-  tidied(withoutPrices(entry, true).replace('@', ' '));
+  tidied(withoutPrices(entry, true).replace(WORKINGS, ' '));
 
 /** A description and a quantity for each step. Either may be on a row above or below the price. */
 export function namesOf(entries: readonly Entry[], steps: readonly Step[]): Name[] {
@@ -90,7 +92,12 @@ export function namesOf(entries: readonly Entry[], steps: readonly Step[]): Name
     const multiplier = [at, ...freeRows(at, 1), ...freeRows(at, -1)]
       .map((row) => multiplierIn(entries[row]!.text, entries[row]!.figures, amount))
       .find(Boolean);
-    const quantity = multiplier ?? count ?? splitCount(labels[at]!, amount).count ?? 1;
+    const quantity =
+      multiplier ??
+      count ??
+      splitCount(labels[at]!, amount).count ??
+      countByUnitPrice(entries[at]!.text, entries[at]!.figures, amount) ??
+      1;
     return { description: tidied(name), quantity, at: start };
   });
 }

@@ -62,8 +62,12 @@ export function costOfEnding(
       unpaid.length > 1 &&
       says(unpaid[0]!, 'discount', 'rounding', 'fee') &&
       (isSum(unpaid[1]!) || !says(unpaid[1]!));
-    const cost =
-      witnesses.length > 0 ? (isSuperseded ? 5 : 0) : isSuperseded || isAdjusted ? RULED_OUT : 0.5;
+    // Enough for a second look at a rounding that could not be read.
+    const mayBeRounded = below
+      .slice(0, 2)
+      .some((row) => says(row, 'rounding') && row.price?.minor !== 0);
+    const unconfirmed = isSuperseded || isAdjusted ? RULED_OUT : mayBeRounded ? 4.5 : 0.5;
+    const cost = witnesses.length === 0 ? unconfirmed : isSuperseded ? 5 : 0;
     return cost + Math.min(MOST_FOR_STRAYS, 0.15 * strays.length ** 2);
   }
 

@@ -26,7 +26,7 @@ export const TRADE = new RegExp(
 /** Headings, small print and sentences. */
 export const NO_NAME = new RegExp(
   `${anyOf(`
-    receipt, invoice, welcome, thank, order, table, server, cashier, guest, check, copy, survey,
+    receipt, invoice, welcome, thank, order, table, server, cashier, gues[ti], check, copy, survey,
     feedback, customer, duplicate, reprint, www, \\.com, @, :, rechnung, quittung, beleg, fa[ct]tur,
     ticket, scontrino, documento, struk, [領领][収收], 小票, 发票`)}|\\b${anyOf(`
     your?, our, we, us, please, qty, price, dine in, eat in, carry out, drive thru, date, ^sale, take out, to go, ^store\\W*(\\d+|$)`)}\\b`,

@@ -23,11 +23,23 @@ export function multiplierIn(text: string, units: readonly Figure[], amount: Min
   return null;
 }
 
+/** Where the quantity itself was not found, a column of unit prices still tells it. */
+export function countByUnitPrice(
+  text: string,
+  units: readonly Figure[],
+  amount: Minor,
+): number | null {
+  const counts = units
+    .filter(({ start }) => /( {2}|@ ?)\$?$/.test(text.slice(0, start)))
+    .map(({ minor }) => amount / minor);
+  return counts.find((count) => Number.isInteger(count) && count > 1 && count < 25) ?? null;
+}
+
 /** Splits "2 x Soup" or "Soup x 2". A count that does not divide the amount is part of the name. */
 export function splitCount(label: string, amount: Minor): { count: number | null; name: string } {
   const match = LEADING.exec(label) ?? TRAILING.exec(label) ?? /^(1)(?=[A-Z]{3})/.exec(label);
   const count = Number(match?.[1] ?? match?.[2]);
-  return match && amount % count === 0
+  return match && amount % count === 0 && (count === 1 || Math.abs(amount) > count)
     ? { count, name: label.replace(match[0], '') }
     : { count: null, name: label };
 }
