@@ -7,6 +7,7 @@ import type { Row } from './layout/box';
 import { rowsOf } from './layout/rows';
 import { entriesOf } from './meaning/entries';
 import { textOf, type Entry, type OtherReadings } from './meaning/entry';
+import { addsUp } from './meaning/path';
 import { solve, type Solution } from './meaning/search';
 import type { Reading, ReadingContext, Recognition, RecognizedLine } from './types';
 import { notationOf } from './words/figures';
@@ -18,7 +19,7 @@ export interface Analysis extends Solution {
 
 /** How many rows a price may sit off its name, on flat paper and on folded. */
 const SLACK = { flat: 0.75, folded: 1.3 };
-/** A fold is assumed only where it makes the receipt this much less surprising. */
+/** A fold is assumed only where the receipt then adds up, with this much less surprise. */
 const FOLD_COST = 1;
 
 function analyseRows(rows: readonly Row[], home: Currency, others: OtherReadings): Analysis {
@@ -42,7 +43,7 @@ export function analyse(
   const rows = rowsOf(lines, SLACK.folded);
   if (rows.every((row, at) => textOf(row) === flat.entries[at]?.text)) return flat;
   const folded = analyseRows(rows, home, others);
-  return folded.cost + FOLD_COST < flat.cost ? folded : flat;
+  return addsUp(folded.steps) && folded.cost + FOLD_COST < flat.cost ? folded : flat;
 }
 
 export function readingOf({ entries, steps, foreign }: Analysis, context: ReadingContext): Reading {

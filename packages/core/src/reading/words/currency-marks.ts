@@ -4,6 +4,8 @@ import { CURRENCIES } from '../../money/currencies';
 export const SIGNS: Record<string, string> = {
   '€': 'EUR',
   EURO: 'EUR',
+  EUROS: 'EUR',
+  Euros: 'EUR',
   Euro: 'EUR',
   '£': 'GBP',
   '₹': 'INR',
@@ -18,6 +20,7 @@ export const SIGNS: Record<string, string> = {
   円: 'JPY',
   RMB: 'CNY',
   RM: 'MYR',
+  RP: 'IDR',
   Rp: 'IDR',
   zł: 'PLN',
   Kč: 'CZK',
