@@ -73,6 +73,16 @@ describe('Android', () => {
     expect(written('android/gradle.properties')).toContain('android.minSdkVersion=29');
   });
 
+  test.each([
+    ['image-picker', 'ImagePickerConstants', 'CACHE_DIR_NAME = "ImagePicker"'],
+    ['image-picker', 'ImagePickerModule', 'tempFile = createOutputFile(cacheDirectory'],
+    ['image-picker', 'ImagePickerModule', 'OnActivityDestroys'],
+    ['print', 'PrintModule', 'runningTasks[options] = renderTask'],
+  ])('expo-%s has what we rely on in %s: %s', (library, file, code) => {
+    const path = `android/src/main/java/expo/modules/${library.replace('-', '')}/${file}.kt`;
+    expect(readFileSync(join(ROOT, `node_modules/expo-${library}`, path), 'utf8')).toContain(code);
+  });
+
   test('it has its identifier, version and adaptive icon', () => {
     expect(written('android/app/build.gradle')).toContain("applicationId 'app.tallyslip'");
     expect(written('android/app/build.gradle')).toContain(`versionName "${version}"`);
@@ -138,11 +148,11 @@ describe.each([
   ['apple', ['file-sharing', 'private-storage', 'source-pages', 'text-recognition']],
   ['android', ['file-sharing', 'source-pages', 'text-recognition']],
 ] as const)('autolinking for %s', (platform, ours) => {
-  test('finds our modules, and builds the patched picker from its source', async () => {
+  test('finds our modules, and builds the patched libraries from their source', async () => {
     const { modules, configuration } = await linkedModules(platform);
     const names = modules.map(({ packageName }) => packageName);
     expect(names.filter((name) => !/^@?expo/.test(name)).sort()).toEqual(ours);
-    expect(configuration?.buildFromSource).toEqual(['expo-image-picker']);
+    expect(configuration?.buildFromSource).toEqual(['expo-image-picker', 'expo-print']);
   });
 });
 

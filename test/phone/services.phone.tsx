@@ -4,7 +4,7 @@ import { Paths } from 'expo-file-system';
 import { Alert, Platform } from 'react-native';
 import { phoneServices } from '@/platform/phone-services';
 import { stageSource } from '@/storage/source-files';
-import { filesUnder } from './device/disk';
+import { filesUnder, leaveInCache } from './device/disk';
 import { ExpoImageManipulator, held, SourcePages } from './device/images';
 import * as system from './device/system';
 
@@ -176,7 +176,9 @@ describe('the picker', () => {
   });
 
   test('recovers a photo that outlived the app, once', async () => {
-    system.ExponentImagePicker.getPendingResultAsync.mockImplementationOnce(system.picked(JPEG));
+    // The empty file is that of a camera that was cancelled.
+    leaveInCache('ImagePicker', 'jpg', '');
+    leaveInCache('ImagePicker', 'jpg', JPEG);
     expect(await files.size((await picker.recoverPending()).uri)).toBe(JPEG.length);
     expect(await picker.recoverPending()).toBeNull();
   });

@@ -8,7 +8,6 @@ export const ExponentImagePicker = {
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
   launchCameraAsync: jest.fn(cancelled),
   launchImageLibraryAsync: jest.fn(cancelled),
-  getPendingResultAsync: jest.fn(async () => null),
 };
 
 export const ExpoDocumentPicker = { getDocumentAsync: jest.fn(cancelled) };

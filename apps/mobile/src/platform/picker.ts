@@ -1,7 +1,6 @@
 import { ensure, SOURCE_MIMES, SOURCE_REFUSALS } from '@tallyslip/core';
 import { getDocumentAsync } from 'expo-document-picker';
 import {
-  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -10,6 +9,7 @@ import {
 import { Linking, Platform } from 'react-native';
 import { privateStorage } from '../../modules/private-storage';
 import type { Picker, PickResult } from './services';
+import { claimPhoto } from './unclaimed-photo';
 
 // Below 1, Android decodes the camera's file whole. iOS has no such file, and always encodes.
 const CAMERA_QUALITY = Platform.OS === 'ios' ? 0.85 : 1;
@@ -40,12 +40,6 @@ const PICKERS: Record<Parameters<Picker['pick']>[0], () => Promise<PickResult>> 
 
 export const picker: Picker = {
   pick: (from) => PICKERS[from]().finally(() => privateStorage?.emptyTemporaryFolder()),
-
-  async recoverPending() {
-    const result = await getPendingResultAsync();
-    const copy = result && 'assets' in result ? copyIn(result) : 'cancelled';
-    return copy === 'cancelled' ? null : copy;
-  },
-
+  recoverPending: claimPhoto,
   openSettings: () => Linking.openSettings(),
 };
