@@ -80,7 +80,7 @@ describe('Android', () => {
     ['print', 'PrintModule', 'runningTasks[options] = renderTask'],
   ])('expo-%s has what we rely on in %s: %s', (library, file, code) => {
     const path = `android/src/main/java/expo/modules/${library.replace('-', '')}/${file}.kt`;
-    expect(readFileSync(join(ROOT, `node_modules/expo-${library}`, path), 'utf8')).toContain(code);
+    expect(installed(`expo-${library}/${path}`)).toContain(code);
   });
 
   test('it has its identifier, version and adaptive icon', () => {
@@ -126,6 +126,13 @@ describe('iOS', () => {
     expect(parsed('Info.plist')).not.toHaveProperty('RCTAsyncStorageExcludeFromBackup');
   });
 
+  test('the picker and the share sheet are patched to close before we act on their answer', () => {
+    const picker = installed('expo-image-picker/ios/ImagePickerHandler.swift');
+    expect(picker.match(/dismiss\(animated: true\) \{ self.handlePickedMedia/g)).toHaveLength(2);
+    expect(installed('expo-sharing/ios/SharingModule.swift')).toContain('?.dismiss(');
+    expect(existsSync(join(ROOT, 'node_modules/expo-sharing/prebuilds'))).toBe(false);
+  });
+
   test('the privacy manifest declares no tracking, no collection and four reasons', () => {
     const { NSPrivacyAccessedAPITypes: uses, ...rest } = parsed('PrivacyInfo.xcprivacy');
     expect(rest).toEqual({
@@ -157,8 +164,7 @@ describe.each([
 });
 
 test('the picker is patched', () => {
-  const source = (path: string) =>
-    readFileSync(join(ROOT, 'node_modules/expo-image-picker', path), 'utf8');
+  const source = (path: string) => installed(`expo-image-picker/${path}`);
   expect(source('ios/MediaHandler.swift')).toContain('contains(.livePhotos) && itemProvider');
   expect(
     source('android/src/main/java/expo/modules/imagepicker/contracts/CameraContract.kt'),
