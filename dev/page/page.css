@@ -26,6 +26,8 @@
 }
 
 body {
+  /* With no height, axe takes the text inside for clipped, and does not check its contrast. */
+  height: 100dvh;
   margin: 0;
   overflow: hidden;
   background: var(--desk);
