@@ -16,16 +16,11 @@ test(`a dinner for four goes from an empty phone to the share sheet in ${MOST_TA
     addEventListener('pointerdown', () => touches.count++, { capture: true });
     return touches;
   });
-  // Keys go only where the app has put the focus: `fill` would hide the tap on a field.
-  const type = async (field: string, text: string) => {
-    await expect(app.field(field)).toBeFocused();
-    await page.keyboard.type(text);
-  };
 
   await app.tap('Create settlement');
-  await type('Title', 'Friday dinner');
+  await app.type('Title', 'Friday dinner');
   await app.tap('Create');
-  await type('Add a person', 'Ana\nBen\nChloe\nDiego\n');
+  await app.type('Add a person', 'Ana\nBen\nChloe\nDiego\n');
   phone.willPick(DINNER.file);
   await app.tap('Add receipt', /^Camera/);
 

@@ -31,15 +31,14 @@ for (const [cause, fields, difference, fix] of FIXES) {
   });
 }
 
-test('manual lines go in on Return, and the receipt takes their total', async ({
-  phone,
-  app,
-  page,
-}) => {
+test('manual lines go in on Return, and the receipt takes their total', async ({ phone, app }) => {
   await phone.startAtSettlement(ledger());
   await app.tap('Add receipt', /^Manual/, 'Add line');
-  await expect(app.field('Description')).toBeFocused();
-  await page.keyboard.type('Fuel\n45.10\nToll\n3,5\n');
+  await app.type('Description', 'Fuel\n');
+  await app.type('Amount', '45.10\n');
+  await expect(app.text('Added Fuel, 45.10.')).toBeVisible();
+  await app.type('Description', 'Toll\n');
+  await app.type('Amount', '3,5\n');
   await app.finish('Done');
   await app.expectLines('Fuel, unassigned', 'Toll, unassigned');
 

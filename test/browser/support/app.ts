@@ -29,6 +29,14 @@ export class App {
     for (const name of checkboxes) await this.role('checkbox', name).click();
   }
 
+  /** Types where the app has put the focus, which must be this field: no tap is needed. */
+  async type(field: Name, keys: string) {
+    await expect(this.field(field)).toBeFocused();
+    // react-native-web selects a field's text from a timer after the focus, which must run first.
+    await this.page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
+    await this.page.keyboard.type(keys);
+  }
+
   choose = (radio: Name) => this.role('radio', radio).click();
   showTab = (name: string) => this.role('tab', name).click();
 
