@@ -6,7 +6,11 @@ import { bestClasses, byteMap, cropTensor, DETECTION, RECOGNITION } from './tens
 import type { Pixels, Scaling } from './tensors';
 
 async function loadNetwork(weights: Uint8Array, scaling: Scaling, threads: number) {
-  const session = await InferenceSession.create(weights, { intraOpNumThreads: threads });
+  const session = await InferenceSession.create(weights, {
+    intraOpNumThreads: threads,
+    // On the newest Arm chips, these kernels keep memory for every input that they see.
+    extra: { mlas: { disable_kleidiai: '1' } },
+  });
   return async (page: Pixels, crop: Crop) => {
     const x = new Tensor(cropTensor(page, crop, scaling), [1, 3, crop.height, crop.width]);
     const { data, dims } = Object.values(await session.run({ x }))[0]!;
