@@ -143,13 +143,15 @@ test.describe('lines are reordered', () => {
     const row = (name: string) => page.getByTestId('movable-line').filter({ hasText: name });
     const top = async (name: string) => (await row(name).boundingBox())!.y;
     await row('Soup').getByTestId('drag-handle').hover();
-    const { x, y, height } = (await row('Tea').boundingBox())!;
+    const { x, y, width, height } = (await row('Tea').boundingBox())!;
     await page.mouse.down();
+    // A move before the row has lifted counts as a scroll.
+    await expect.poll(async () => (await row('Soup').boundingBox())!.width).toBeGreaterThan(width);
     await expect(async () => {
       await page.mouse.move(x + 20, y, { steps: 5 });
       await page.mouse.move(x + 20, y + height, { steps: 5 });
       expect(await top('Tea')).toBeLessThan(y);
-    }).toPass();
+    }).toPass({ timeout: 60_000 });
     await page.mouse.up();
 
     await expect(app.button('Move Soup down')).toBeDisabled();
