@@ -1,4 +1,5 @@
 export * from './errors';
+export * from './model/corners';
 export * from './model/dates';
 export * from './model/labels';
 export * from './model/limits';
@@ -36,4 +37,5 @@ export * from './edits/people';
 export * from './edits/reading';
 export * from './edits/receipts';
 export * from './edits/repayments';
+export * from './edits/returns';
 export * from './edits/settlement';

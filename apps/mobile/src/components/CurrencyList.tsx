@@ -29,11 +29,13 @@ function search(query: string, firstCode: string): CurrencyInfo[] {
 interface Props {
   value: string;
   onChange(currencyCode: string): void;
+  /** Gets the best match as the search is typed, or '' if there is none. */
+  onMatch?(currencyCode: string): void;
   /** Scrolls with the list, above the search field. */
   header: ReactNode;
 }
 
-export function CurrencyList({ value, onChange, header }: Props) {
+export function CurrencyList({ value, onChange, onMatch, header }: Props) {
   const [query, setQuery] = useState('');
   // The first choice stays on top, so that rows do not jump under the finger.
   const [firstCode] = useState(value);
@@ -64,7 +66,11 @@ export function CurrencyList({ value, onChange, header }: Props) {
             autoCorrect={false}
             suffix={value}
             value={query}
-            onChangeText={setQuery}
+            onChangeText={(text) => {
+              setQuery(text);
+              if (text.trim() || !value)
+                onMatch?.(search(text.trim(), firstCode)[0]?.currencyCode ?? '');
+            }}
           />
         </Column>
       }

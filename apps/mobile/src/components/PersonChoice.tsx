@@ -3,18 +3,17 @@ import { ScrollView } from 'react-native';
 import { Chip } from './Chip';
 import { Row } from './layout';
 
-const MOST_TO_WRAP = 8;
-
 interface Props {
   label: string;
   people: readonly Person[];
   selectedId: string | undefined;
   onSelect(personId: string): void;
+  /** Scrolls sideways rather than wrapping, where room is short. */
+  oneRow?: boolean;
 }
 
-/** One of the people, in one tap. A large group scrolls sideways rather than filling the screen. */
-export function PersonChoice({ label, people, selectedId, onSelect }: Props) {
-  const wraps = people.length <= MOST_TO_WRAP;
+export function PersonChoice({ label, people, selectedId, onSelect, oneRow }: Props) {
+  const wraps = !oneRow;
   const chips = (
     <Row role="radiogroup" aria-label={label} wrap={wraps} style={{ rowGap: 6, columnGap: 6 }}>
       {people.map((person) => (

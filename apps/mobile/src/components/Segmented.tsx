@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { radius, space, themedStyles } from '@/theme';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -16,8 +16,13 @@ interface Props<Value extends string> {
 export function Segmented<Value extends string>(props: Props<Value>) {
   const { label, options, value, onChange, tabs } = props;
   const styles = useStyles();
+  const hasLargeText = useWindowDimensions().fontScale > 1.1;
   return (
-    <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
+    <View
+      role={tabs ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      style={[styles.track, hasLargeText && styles.wrapping]}
+    >
       {(Object.keys(options) as Value[]).map((option) => {
         const selected = option === value;
         return (
@@ -27,7 +32,11 @@ export function Segmented<Value extends string>(props: Props<Value>) {
               ? { role: 'tab', 'aria-selected': selected }
               : { role: 'radio', 'aria-checked': selected })}
             onPress={() => onChange(option)}
-            style={[styles.segment, selected && styles.selected]}
+            style={[
+              styles.segment,
+              options[option].includes(' ') && styles.phrase,
+              selected && styles.selected,
+            ]}
           >
             <Text variant="control" color={selected ? 'accent' : 'muted'} align="center">
               {options[option]}
@@ -42,10 +51,11 @@ export function Segmented<Value extends string>(props: Props<Value>) {
 const useStyles = themedStyles((colors) => ({
   track: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     borderRadius: radius.md + 2,
     backgroundColor: colors.sunken,
   },
+  wrapping: { flexWrap: 'wrap' },
+  phrase: { flexShrink: 1 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

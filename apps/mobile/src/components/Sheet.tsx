@@ -18,6 +18,8 @@ import { useSize } from './use-size';
 
 interface Props {
   title: string;
+  /** A figure that stays in view while the content scrolls. */
+  figure?: string | undefined;
   /** Icon buttons beside Close. */
   actions?: ReactNode;
   /** Buttons that stay in view at the bottom. */
@@ -36,7 +38,7 @@ const PartsContext = createContext<Props & Parts>({ title: '', dismiss() {}, mea
 
 function Header() {
   const styles = useStyles();
-  const { title, actions, dismiss } = use(PartsContext);
+  const { title, figure, actions, dismiss } = use(PartsContext);
   return (
     <View>
       <View style={styles.grip} />
@@ -44,6 +46,11 @@ function Header() {
         <Text variant="heading" heading={1} numberOfLines={2} style={styles.title}>
           {title}
         </Text>
+        {!!figure && (
+          <Text variant="strong" color="accent">
+            {figure}
+          </Text>
+        )}
         {actions}
         <IconButton icon="x" label="Close" onPress={dismiss} />
       </View>

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { receipt } from '../../../../test/support/ledgers';
-import { findDuplicate } from './duplicates';
+import { duplicatesIn } from './duplicates';
 
 const CONVERTED = { printedTotalMinor: 987, foreign: { currencyCode: 'JPY', totalMinor: 1500 } };
 
@@ -14,5 +14,5 @@ it.for([
   [false, 'two equal repayments', { repayment: true }, { repayment: true }],
 ])('is %s for %s', ([expected, , ...fields]) => {
   const [first, second] = fields.map((own) => receipt({ printedTotalMinor: 1500, ...own }));
-  expect(findDuplicate(second, [first, second])).toBe(expected ? first : undefined);
+  expect([...duplicatesIn([first, second])]).toEqual(expected ? [[second, first]] : []);
 });

@@ -1,15 +1,32 @@
 import type { Receipt } from '../model/types';
 
-/** Another receipt with the same source file, or with the same merchant, date and total. */
-export function findDuplicate(receipt: Receipt, all: readonly Receipt[]): Receipt | undefined {
-  const { id, sourceSha256, date, merchant, repayment } = receipt;
-  const printed = (one: Receipt) => one.foreign?.totalMinor ?? one.printedTotalMinor;
-  const described = !repayment && merchant !== '' && date !== null && printed(receipt) !== null;
-  const sameFile = (other: Receipt) => !!sourceSha256 && other.sourceSha256 === sourceSha256;
-  const sameFacts = (other: Receipt) =>
-    described &&
-    other.date === date &&
-    printed(other) === printed(receipt) &&
-    other.merchant.toLowerCase() === merchant.toLowerCase();
-  return all.find((other) => other.id !== id && (sameFile(other) || sameFacts(other)));
+function fingerprintsOf(receipt: Receipt): string[] {
+  const { sourceSha256, date, merchant, repayment } = receipt;
+  const total = receipt.foreign?.totalMinor ?? receipt.printedTotalMinor;
+  const described = !repayment && merchant !== '' && date !== null && total !== null;
+  return [sourceSha256 ?? '', described ? `${date} ${total} ${merchant.toLowerCase()}` : ''].filter(
+    Boolean,
+  );
+}
+
+const known = new WeakMap<readonly Receipt[], ReadonlyMap<Receipt, Receipt>>();
+
+/**
+ * Each receipt that repeats an earlier one, with that earlier one. They have the same source file,
+ * or the same merchant, date and total.
+ */
+export function duplicatesIn(receipts: readonly Receipt[]): ReadonlyMap<Receipt, Receipt> {
+  const cached = known.get(receipts);
+  if (cached) return cached;
+  const firstWith = new Map<string, Receipt>();
+  const duplicates = new Map<Receipt, Receipt>();
+  for (const receipt of receipts) {
+    for (const fingerprint of fingerprintsOf(receipt)) {
+      const original = firstWith.get(fingerprint);
+      if (original) duplicates.set(receipt, original);
+      else firstWith.set(fingerprint, receipt);
+    }
+  }
+  known.set(receipts, duplicates);
+  return duplicates;
 }

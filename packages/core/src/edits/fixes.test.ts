@@ -19,6 +19,9 @@ const tenPercent = adjustment('tax', 1000, { inputType: 'percent' });
 it.for([
   [['Make the total 61.20'], 5100, { adjustments: [adjustment('tip', 1020)] }],
   [['Add 10.00 as tip'], 6100, {}],
+  [['Add 10.00 as tip'], 7000, { adjustments: [adjustment('tip', 900, { label: 'Gratuity' })] }],
+  [['Make the total 61.20'], 5865, { adjustments: [adjustment('tip', 1020)] }],
+  [[], 6100, { lines: [lines[0], { ...lines[1], doubtful: true }] }],
   [['Remove the tax'], 5100, { adjustments: [tenPercent] }],
   [['Remove that line'], 4300, {}],
   [['Add it once more', 'Add 8.00 as tip'], 5900, {}],

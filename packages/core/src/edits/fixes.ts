@@ -1,7 +1,7 @@
 import { breakdownOf, type Breakdown } from '../calc/breakdown';
 import type { FormatAmount } from '../calc/problems';
 import { attempt } from '../errors';
-import { lineName } from '../model/labels';
+import { lineName, needsCheck } from '../model/labels';
 import type { AdjustmentKind, Ledger, Minor, Receipt } from '../model/types';
 import { removeAdjustment, saveAdjustment } from './adjustments';
 import { derive } from './derive';
@@ -52,6 +52,10 @@ function guesses(receipt: Receipt, breakdown: Breakdown, short: Minor, format: F
   const flipped = receipt.lines.find(({ amountMinor: one }) => one > 0 && 2 * one === -short);
   const size = Math.abs(short);
   const isEmpty = receipt.lines.length === 0;
+  // A tip without a printed name was added by the organizer, and so may be a guess.
+  const hasOwnTip = receipt.adjustments.some(({ kind, label }) => kind === 'tip' && !label);
+  // While a line may be misread, a tip would only bury the mistake.
+  const mayBeTip = size > CASH_ROUNDING && 2 * size <= computed && !receipt.lines.some(needsCheck);
   return [
     isEmpty && {
       cause: 'Sharing the whole bill?',
@@ -90,9 +94,16 @@ function guesses(receipt: Receipt, breakdown: Breakdown, short: Minor, format: F
       action: `Add ${format(short)} as rounding`,
       edit: addCharge(short > 0 ? 'fee' : 'discount', size, 'Rounding'),
     },
-    short > CASH_ROUNDING &&
-      2 * short <= computed &&
-      !adjustments.some(({ kind }) => kind === 'tip') && {
+    mayBeTip &&
+      hasOwnTip &&
+      surplus.length === 0 && {
+        cause: 'Has the tip changed?',
+        action: `Make the total ${format(computed)}`,
+        edit: setPrintedTotal(computed),
+      },
+    mayBeTip &&
+      !hasOwnTip &&
+      short > 0 && {
         cause: 'A missing line, or a tip?',
         action: `Add ${format(short)} as tip`,
         edit: addCharge('tip', short),

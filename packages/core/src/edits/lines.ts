@@ -74,6 +74,14 @@ function painted(line: Line, brush: readonly string[]): LineSplit {
     : equalAmong(shares.map((share) => share.personId));
 }
 
+/** Whether painting would throw away amounts or weights that were typed for the line. */
+export const paintingLosesShares = (
+  { splitMode, followsLineId }: Line,
+  brush: readonly string[],
+): boolean =>
+  !followsLineId &&
+  (splitMode === 'customAmount' || (splitMode === 'customWeight' && brush.length > 1));
+
 /** One person is toggled on the line. A group replaces its people, or clears them if it is them. */
 export const paintLine =
   (lineId: string, brush: readonly string[]): ReceiptEdit =>

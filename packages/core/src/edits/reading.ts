@@ -1,9 +1,13 @@
 import { LIMITS } from '../model/limits';
 import { tidyText } from '../model/text';
+import type { Receipt } from '../model/types';
 import type { Reading } from '../reading/types';
 import type { ReceiptEdit } from './receipts';
 
 const cut = (text: string, limit: number) => [...tidyText(text)].slice(0, limit).join('').trim();
+
+export const isBlank = ({ lines, adjustments, printedTotalMinor }: Receipt): boolean =>
+  lines.length + adjustments.length === 0 && printedTotalMinor === null;
 
 /** Fills a receipt from its source. What the organizer has entered meanwhile is never replaced. */
 export const fillFromReading =
@@ -15,8 +19,7 @@ export const fillFromReading =
       merchant: receipt.merchant || cut(reading.merchant ?? '', LIMITS.merchantLength),
       date: receipt.date ?? reading.date,
     };
-    const { lines, adjustments, printedTotalMinor } = receipt;
-    if (lines.length + adjustments.length > 0 || printedTotalMinor !== null) return described;
+    if (!isBlank(receipt)) return described;
 
     const ids = reading.lines.map(() => newId());
     const { foreign: chosen, ...rest } = described;

@@ -24,3 +24,7 @@ export const nameOf = (people: readonly Person[], personId: string): string =>
 
 export const needsCheck = ({ doubtful, ocrConfidence }: Line): boolean =>
   doubtful === true || (ocrConfidence ?? 1) < 0.5;
+
+/** "R2 Corner Café". */
+export const numberedName = (receipt: Receipt, all: readonly Receipt[]): string =>
+  `${receiptNumber(all.indexOf(receipt))} ${receiptName(receipt)}`;

@@ -43,13 +43,13 @@ function Figures({
         </Text>
       </Row>
       <Row wrap style={styles.line}>
-        <Text variant="detail" color="muted">
+        <Text variant="caption" color="muted">
           Paid {format(paidMinor)}
         </Text>
-        <Text variant="detail" color="muted">
+        <Text variant="caption" color="muted">
           Owed {format(owedMinor)}
         </Text>
-        <Text variant="detail" color={color} style={styles.end}>
+        <Text variant="caption" color={color} style={styles.end}>
           {standing}
         </Text>
       </Row>
@@ -123,7 +123,7 @@ const useStyles = themedStyles((colors) => ({
   ruled: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.hairline },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
   totals: { paddingTop: space.sm, paddingLeft: 44, paddingRight: 28 },
-  line: { rowGap: 0, columnGap: space.md },
+  line: { rowGap: 0 },
   end: { marginLeft: 'auto' },
   track: {
     height: 4,

@@ -1,11 +1,4 @@
-import {
-  countOf,
-  receiptName,
-  receiptNumber,
-  settle,
-  uncountedReceipts,
-  type Ledger,
-} from '@tallyslip/core';
+import { countOf, numberedName, settle, uncountedReceipts, type Ledger } from '@tallyslip/core';
 import { router } from 'expo-router';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -52,7 +45,7 @@ export function BalancesTab({ ledger }: { ledger: Ledger }) {
           {uncounted.map((receipt) => (
             <ListRow
               key={receipt.id}
-              label={`${receiptNumber(ledger.receipts.indexOf(receipt))} ${receiptName(receipt)}`}
+              label={numberedName(receipt, ledger.receipts)}
               detail={nextStepFor(receipt, ledger, locale)}
               onPress={() => router.navigate(receiptHref({ settlementId, receiptId: receipt.id }))}
             />

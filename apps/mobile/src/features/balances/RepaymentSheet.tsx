@@ -1,15 +1,17 @@
 import {
   ensure,
   formatMoney,
+  formatPlain,
   parseAmount,
   recordRepayment,
   removeReceipt,
   repaymentOf,
+  settle,
   type Transfer,
 } from '@tallyslip/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { Button } from '@/components/Button';
+import { Button, TextButton } from '@/components/Button';
 import { PersonChoice } from '@/components/PersonChoice';
 import { Section } from '@/components/Section';
 import { Sheet } from '@/components/Sheet';
@@ -28,7 +30,8 @@ const SIDES = [
 ] as const;
 
 function NewRepayment() {
-  const { settlement, people } = useLedger();
+  const ledger = useLedger();
+  const { settlement, people } = ledger;
   const { locale } = useServices();
   const saveAndClose = useSaveAndClose();
   const amountOf = (text: string) => parseAmount(text, settlement, locale);
@@ -41,6 +44,10 @@ function NewRepayment() {
       amount: ({ amount }) => ensure(amountOf(amount) > 0, 'A repayment must be more than 0.'),
     },
   );
+  const planned = settle(ledger).transfers.find(
+    ({ fromId, toId }) => fromId === form.values.fromId && toId === form.values.toId,
+  );
+  const inFull = planned && formatPlain(planned.amountMinor, settlement, locale);
   const save = () =>
     form.submit(({ amount, ...sides }) =>
       saveAndClose(
@@ -73,6 +80,13 @@ function NewRepayment() {
         onSubmitEditing={save}
         {...form.field('amount')}
       />
+      {!!inFull && (
+        <TextButton
+          icon="arrow-right-circle"
+          label={`All that is due: ${inFull}`}
+          onPress={() => form.set({ amount: inFull })}
+        />
+      )}
     </Sheet>
   );
 }

@@ -1,4 +1,10 @@
-import { finalize, finalizeBlockers, peopleWithoutShare, type Ledger } from '@tallyslip/core';
+import {
+  duplicatesIn,
+  finalize,
+  finalizeBlockers,
+  peopleWithoutShare,
+  type Ledger,
+} from '@tallyslip/core';
 import { router } from 'expo-router';
 import { Keyboard } from 'react-native';
 import { Button } from '@/components/Button';
@@ -33,7 +39,8 @@ export function OverviewButtons({ ledger }: { ledger: Ledger }) {
 
   const isReady = finalizeBlockers(ledger).length === 0;
   const finalizeOrExplain = () => {
-    if (!isReady || peopleWithoutShare(ledger).length > 0) return open('finalize-sheet');
+    if (!isReady || peopleWithoutShare(ledger).length + duplicatesIn(ledger.receipts).size > 0)
+      return open('finalize-sheet');
     return run('Could not finalize', async () => {
       await changeLedger(session, id, finalize);
       router.setParams({ tab: 'balances' });

@@ -1,5 +1,6 @@
 import {
   countOf,
+  duplicatesIn,
   formatAmount,
   formatDay,
   formatMoney,
@@ -29,7 +30,7 @@ function whoPaid({ people }: Ledger, receipt: Receipt): string {
   const names = receipt.payments.map(({ personId }) => nameOf(people, personId));
   if (names.length === 0)
     return receipt.printedTotalMinor === 0 ? 'Nothing to pay' : 'No payer yet';
-  return `${names.length > 2 ? countOf(names.length, 'person', 'people') : listOf(names)} paid`;
+  return `${names.length > 2 ? countOf(names.length, 'person', 'people') : listOf(names)} ${(receipt.printedTotalMinor ?? 0) < 0 ? 'got it back' : 'paid'}`;
 }
 
 export function ReceiptRow({ ledger, receipt }: { ledger: Ledger; receipt: Receipt }) {
@@ -39,6 +40,8 @@ export function ReceiptRow({ ledger, receipt }: { ledger: Ledger; receipt: Recei
   const settlementId = ledger.settlement.id;
   const currency = workingCurrency(receipt, ledger);
   const format = currency === ledger.settlement ? formatAmount : formatMoney;
+  const original =
+    ledger.settlement.status === 'draft' && duplicatesIn(ledger.receipts).get(receipt);
   const href = repayment
     ? settlementHref(settlementId, 'repayment-sheet', { repaymentId: receiptId })
     : receiptHref({ settlementId, receiptId });
@@ -71,6 +74,11 @@ export function ReceiptRow({ ledger, receipt }: { ledger: Ledger; receipt: Recei
             <Badge tone="warning" label="Unreviewed" />
           )}
         </Row>
+        {original && (
+          <Text variant="caption" color="warning">
+            Looks the same as {receiptNumber(ledger.receipts.indexOf(original))}
+          </Text>
+        )}
       </Column>
     </Tappable>
   );

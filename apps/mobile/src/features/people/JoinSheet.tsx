@@ -1,10 +1,10 @@
 import {
   countOf,
+  formatDay,
   joinableReceipts,
   joinReceipts,
   nameOf,
-  receiptName,
-  receiptNumber,
+  numberedName,
   sumOf,
 } from '@tallyslip/core';
 import { useLocalSearchParams } from 'expo-router';
@@ -17,12 +17,13 @@ import { withChoice } from '@/components/selection';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useSaveAndClose } from '@/features/settlements/use-save-and-close';
-import { useFormat, useLedger } from '@/state/hooks';
+import { useFormat, useLedger, useServices } from '@/state/hooks';
 
 export function JoinSheet() {
   const ledger = useLedger();
   const format = useFormat(ledger.settlement);
   const { personId } = useLocalSearchParams<{ personId: string }>();
+  const { locale } = useServices();
   const saveAndClose = useSaveAndClose();
   const [chosen, setChosen] = useState<string[]>([]);
   const name = nameOf(ledger.people, personId);
@@ -60,8 +61,8 @@ export function JoinSheet() {
         {joinable.map(({ receipt, lines }) => (
           <CheckRow
             key={receipt.id}
-            label={`${receiptNumber(ledger.receipts.indexOf(receipt))} ${receiptName(receipt)}`}
-            detail={`${countOf(lines.length, 'line')} shared by ${lines[0]?.shares.length} · ${format(sumOf(lines, (line) => line.amountMinor))}`}
+            label={numberedName(receipt, ledger.receipts)}
+            detail={`${receipt.date ? formatDay(receipt.date, locale) : 'No date'} · ${countOf(lines.length, 'line')} shared by ${lines[0]?.shares.length} · ${format(sumOf(lines, (line) => line.amountMinor))}`}
             value={chosen.includes(receipt.id)}
             onChange={(ticked) => setChosen(withChoice(chosen, receipt.id, ticked))}
           />

@@ -32,7 +32,7 @@ function describe({ inputType, value, allocation, onlyLines }: Adjustment, local
 
 /** What follows the lines: ways to add to them, and the adjustments. */
 export function AdjustmentList({ scope }: Scoped) {
-  const { receipt, breakdown, readOnly, locale, format, open } = scope;
+  const { ledger, receipt, breakdown, readOnly, locale, format, open } = scope;
   const { lines, adjustments, foreign } = receipt;
   const canAdd = !readOnly && foreign?.totalMinor === undefined;
   return (
@@ -67,6 +67,17 @@ export function AdjustmentList({ scope }: Scoped) {
           ))}
         </Section>
       )}
+      {!readOnly &&
+        ledger.people.length > 1 &&
+        receipt.payments.length < 2 &&
+        breakdown.differenceMinor === 0 &&
+        adjustments.some(({ kind }) => kind === 'tip') && (
+          <TextButton
+            icon="users"
+            label="Someone else paid the tip"
+            onPress={() => open('payers-sheet')}
+          />
+        )}
       {canAdd && (
         <Row wrap role="group" aria-label="Add an adjustment">
           {ADJUSTMENT_KINDS.map((kind) => (

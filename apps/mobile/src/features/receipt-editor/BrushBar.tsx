@@ -1,7 +1,7 @@
 import { nameOf, personColor } from '@tallyslip/core';
 import { router } from 'expo-router';
 import { ScrollView, StyleSheet } from 'react-native';
-import { IconButton } from '@/components/Button';
+import { IconButton, TextButton } from '@/components/Button';
 import { Column, Row } from '@/components/layout';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
@@ -57,23 +57,24 @@ export function BrushBar({ scope, brush }: Scoped & { brush: Brush }) {
 
   return (
     <Column gap="xs" style={styles.bar}>
-      <Text variant="caption" color="muted" numberOfLines={1}>
-        {people.length > 0 ? hint : 'Add people to assign the lines'}
-      </Text>
+      <Row spread>
+        <Text variant="caption" color="muted" numberOfLines={1}>
+          {people.length > 0 ? hint : 'Add people to assign the lines'}
+        </Text>
+        {choice === EVERYONE && (
+          <TextButton
+            icon="user-minus"
+            label="Leave someone out"
+            onPress={() => open('everyone-sheet')}
+          />
+        )}
+      </Row>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         style={styles.bleed}
         contentContainerStyle={styles.strip}
       >
-        {choice === EVERYONE && (
-          <IconButton
-            icon="user-minus"
-            color="accent"
-            label="Leave someone out"
-            onPress={() => open('everyone-sheet')}
-          />
-        )}
         <Row role="radiogroup" aria-label="Assign to" style={styles.swatches}>
           {people.length > 1 && (
             <Swatch

@@ -3,7 +3,6 @@ import {
   isPainted,
   lineName,
   listOf,
-  needsCheck,
   type Currency,
   type FormatAmount,
   type Line,
@@ -20,36 +19,43 @@ import { useServices } from '@/state/hooks';
 import { radius, space, themedStyles } from '@/theme';
 import { Amounts } from './Amounts';
 
+const AVATARS_SHOWN = 3;
+
 interface Props {
   line: Line;
   people: readonly Person[];
   foreign: Currency | undefined;
   brush: readonly string[] | null;
   isSelected: boolean;
+  isDoubtful: boolean;
   format: FormatAmount;
   onPress(line: Line, isSelected: boolean): void;
   onEdit(line: Line): void;
 }
 
-function noteOn(line: Line, assignees: readonly Person[]): string | false {
-  if (needsCheck(line)) return 'Check against the receipt';
+function noteOn({ line, people, isDoubtful }: Props, assignees: readonly Person[]): string | false {
+  if (isDoubtful) return 'Check against the receipt';
   if (line.followsLineId) return 'Goes with its item';
   if (line.splitMode === 'customAmount') return 'Custom amounts';
   const weightOf = ({ id }: Person) => line.shares.find(({ personId }) => personId === id)?.weight;
-  return line.splitMode === 'customWeight' && `Split ${assignees.map(weightOf).join(' : ')}`;
+  if (line.splitMode === 'customWeight') return `Split ${assignees.map(weightOf).join(' : ')}`;
+  const [absent, ...others] = people.filter((person) => !assignees.includes(person));
+  return (
+    assignees.length > AVATARS_SHOWN && !!absent && others.length === 0 && `All but ${absent.name}`
+  );
 }
 
 /** Memoised, so that a tap redraws its own row and no other. */
 export const LineRow = memo(function LineRow(props: Props) {
-  const { line, people, foreign, brush, isSelected, format, onPress, onEdit } = props;
+  const { line, people, foreign, brush, isSelected, isDoubtful, format, onPress, onEdit } = props;
   const styles = useStyles();
   const { locale } = useServices();
   const assignees = people.filter(({ id }) => line.shares.some(({ personId }) => personId === id));
   const name =
     (line.quantity === 1 ? '' : `${formatQuantity(line.quantity, locale)} × `) + lineName(line);
   const who = listOf(assignees.map((person) => person.name)) || 'unassigned';
-  const note = noteOn(line, assignees);
-  const isDoubtful = needsCheck(line);
+  const note = noteOn(props, assignees);
+  const isTicked = !!brush && isPainted(line, brush);
 
   return (
     <View
@@ -58,11 +64,18 @@ export const LineRow = memo(function LineRow(props: Props) {
     >
       <Tappable
         role={brush ? 'checkbox' : 'button'}
-        {...(brush && { 'aria-checked': isPainted(line, brush) })}
+        {...(brush && { 'aria-checked': isTicked })}
         aria-label={[name, who, note].filter(Boolean).join(', ')}
         onPress={() => onPress(line, isSelected)}
         style={styles.main}
       >
+        {brush && (
+          <Icon
+            name={isTicked ? 'check-square' : 'square'}
+            size={18}
+            color={isTicked ? 'accent' : 'outline'}
+          />
+        )}
         {isDoubtful && <Icon name="alert-triangle" size={16} color="warning" />}
         {!!line.followsLineId && <Icon name="corner-down-right" size={16} />}
         <Row fill wrap style={styles.wrapping}>
@@ -82,7 +95,7 @@ export const LineRow = memo(function LineRow(props: Props) {
               </Text>
             </View>
           ) : (
-            assignees.length > 0 && <Avatars people={assignees} most={3} />
+            assignees.length > 0 && <Avatars people={assignees} most={AVATARS_SHOWN} />
           )}
         </Row>
       </Tappable>

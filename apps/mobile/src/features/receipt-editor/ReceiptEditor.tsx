@@ -1,5 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { paintLine, receiptName, receiptNumber, type Line } from '@tallyslip/core';
+import {
+  needsCheck,
+  paintingLosesShares,
+  paintLine,
+  receiptName,
+  receiptNumber,
+  type Line,
+} from '@tallyslip/core';
 import { useCallback, useRef, useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import { IconButton } from '@/components/Button';
@@ -21,8 +28,9 @@ import { ReviewButton } from './ReviewButton';
 import { useBrush } from './use-brush';
 import { useKeyboardOpen } from './use-keyboard-open';
 
-/** With less, as under large text, the photo starts folded and the totals scroll with the lines. */
-const ROOMY_HEIGHT = 540;
+// On a short screen, or under large text, the lines come first.
+const HEIGHT_FOR_PHOTO = 640;
+const HEIGHT_FOR_FIXED_TOTALS = 540;
 
 function TopBarActions({ scope: { address, open } }: Scoped) {
   const session = useSession();
@@ -52,8 +60,8 @@ function Editor({ scope }: Scoped) {
   const list = useRef<FlashListRef<Line>>(null);
   const [selectedId, select] = useState<string>();
   const { height, fontScale } = useWindowDimensions();
-  const isCramped = height / fontScale < ROOMY_HEIGHT;
-  const [folded, setFolded] = useState(isCramped);
+  const isCramped = height / fontScale < HEIGHT_FOR_FIXED_TOTALS;
+  const [folded, setFolded] = useState(height / fontScale < HEIGHT_FOR_PHOTO);
   const showsPhoto = !!receipt.sourcePath && !folded;
 
   const editLine = useCallback(
@@ -66,8 +74,10 @@ function Editor({ scope }: Scoped) {
   const pressLine = useCallback(
     (line: Line, isSelected: boolean) => {
       select(line.id);
-      if (brush.personIds) void change(paintLine(line.id, brush.personIds));
-      else if (isSelected || !showsPhoto || !line.corners) editLine(line);
+      const painting = brush.personIds;
+      if (painting && !paintingLosesShares(line, painting))
+        void change(paintLine(line.id, painting));
+      else if (painting || isSelected || !showsPhoto || !line.corners) editLine(line);
     },
     [brush.personIds, showsPhoto, change, editLine],
   );
@@ -116,6 +126,7 @@ function Editor({ scope }: Scoped) {
             foreign={receipt.foreign}
             brush={brush.personIds}
             isSelected={showsPhoto && item.id === selectedId}
+            isDoubtful={receipt.reviewState === 'unreviewed' && needsCheck(item)}
             format={format}
             onPress={pressLine}
             onEdit={editLine}

@@ -1,4 +1,4 @@
-import { assignRest, countOf, nameOf, setSolePayer } from '@tallyslip/core';
+import { assignRest, countOf, nameOf, setSolePayer, type Receipt } from '@tallyslip/core';
 import { router } from 'expo-router';
 import { TextButton } from '@/components/Button';
 import { Column, Row } from '@/components/layout';
@@ -11,6 +11,9 @@ import type { Scoped } from './receipt-scope';
 import { ReceiptFields } from './ReceiptFields';
 import { ReceiptNotices } from './ReceiptNotices';
 import type { Brush } from './use-brush';
+
+const payerLabel = ({ printedTotalMinor }: Receipt) =>
+  (printedTotalMinor ?? 0) < 0 ? 'Refunded to' : 'Paid by';
 
 function Payers({ scope }: Scoped) {
   const { address, ledger, receipt, readOnly, format, change, open } = scope;
@@ -36,7 +39,8 @@ function Payers({ scope }: Scoped) {
           <Text>{listed.join(' · ') || 'Nobody'}</Text>
         ) : (
           <PersonChoice
-            label="Paid by"
+            oneRow
+            label={payerLabel(receipt)}
             people={people}
             selectedId={payments[0]?.personId}
             onSelect={(id) => change(setSolePayer(id))}
@@ -64,7 +68,7 @@ export function ReceiptHeader({ scope, brush }: Scoped & { brush: Brush }) {
         <ReceiptFields scope={scope} />
         <Column gap="xs">
           <Text variant="caption" color="muted">
-            Paid by
+            {payerLabel(receipt)}
           </Text>
           <Payers scope={scope} />
         </Column>

@@ -1,9 +1,8 @@
 import {
-  findDuplicate,
+  duplicatesIn,
   formatMoney,
   LIMITS,
-  receiptName,
-  receiptNumber,
+  numberedName,
   setReceiptCurrency,
   undoConversion,
 } from '@tallyslip/core';
@@ -11,18 +10,21 @@ import { TextButton } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import type { Scoped } from './receipt-scope';
 import { useDeleteReceipt } from './use-delete-receipt';
+import { useLastConversion } from './use-last-conversion';
+import { useReadAgain } from './use-read-again';
 
 function ForeignNotice({ scope: { ledger, receipt, readOnly, locale, change, open } }: Scoped) {
   const { foreign } = receipt;
   const { settlement } = ledger;
   const home = settlement.currencyCode;
+  const isConfirmed = !!useLastConversion(receipt);
   if (!foreign) return null;
   if (foreign.totalMinor === undefined) {
     return (
       <Notice
         tone="warning"
         icon="globe"
-        message={`Is this receipt in ${foreign.currencyCode}? Check its lines in ${foreign.currencyCode}, then enter what it cost in ${home}.`}
+        message={`${isConfirmed ? '' : `Is this receipt in ${foreign.currencyCode}? `}Check its lines in ${foreign.currencyCode}, then enter what it cost in ${home}.`}
       >
         <TextButton label="Enter amount charged" onPress={() => open('charged-sheet')} />
         <TextButton
@@ -55,12 +57,18 @@ export function ReceiptNotices({ scope }: Scoped) {
   const { ledger, receipt, readOnly } = scope;
   const { ocrText, lines, sourcePages = 1, sourceKind, sourcePath } = receipt;
   const askToDelete = useDeleteReceipt(scope);
-  const twin = readOnly ? undefined : findDuplicate(receipt, ledger.receipts);
+  const twin = readOnly ? undefined : duplicatesIn(ledger.receipts).get(receipt);
+  const readAgain = useReadAgain(scope);
   const wasRead = ocrText !== undefined && !readOnly;
   return (
     <>
       {readOnly && (
         <Notice icon="lock" message="This settlement is finalized. Reopen it to make changes." />
+      )}
+      {readAgain && !wasRead && (
+        <Notice message="The text has not been read.">
+          <TextButton label="Read it now" onPress={readAgain} />
+        </Notice>
       )}
       {wasRead && lines.length === 0 && (
         <Notice
@@ -83,7 +91,7 @@ export function ReceiptNotices({ scope }: Scoped) {
         <Notice
           tone="warning"
           icon="copy"
-          message={`This looks the same as ${receiptNumber(ledger.receipts.indexOf(twin))} ${receiptName(twin)}. Was it added twice?`}
+          message={`This looks the same as ${numberedName(twin, ledger.receipts)}. Was it added twice?`}
         >
           <TextButton label="Delete this one" color="danger" onPress={askToDelete} />
         </Notice>

@@ -1,4 +1,10 @@
-import { changeDetails, findCurrency, validTitle, type SettlementDetails } from '@tallyslip/core';
+import {
+  changeDetails,
+  ensure,
+  findCurrency,
+  validTitle,
+  type SettlementDetails,
+} from '@tallyslip/core';
 import { router } from 'expo-router';
 import { Button } from '@/components/Button';
 import { CurrencyList } from '@/components/CurrencyList';
@@ -20,12 +26,16 @@ interface Props {
 }
 
 function DetailsForm({ title, action, initial, currencyLocked, onSave }: Props) {
-  const form = useEntryForm(initial, { title: (values) => validTitle(values.title) });
+  const form = useEntryForm(initial, {
+    title: (values) => validTitle(values.title),
+    currencyCode: (values) => ensure(values.currencyCode, 'Choose a currency.'),
+  });
   const { run, busy } = useAction();
   useDiscardQuestion(form.isDirty);
   const save = () =>
     form.submit((details) => run('Could not save the settlement', () => onSave(details)));
 
+  const setCurrency = (currencyCode: string) => form.set({ currencyCode });
   const titleField = (
     <TextField
       label="Title"
@@ -42,7 +52,7 @@ function DetailsForm({ title, action, initial, currencyLocked, onSave }: Props) 
         <Button
           label={action}
           busy={busy}
-          disabledReason={form.shownError('title')}
+          disabledReason={form.shownError('title') ?? form.errors.currencyCode}
           onPress={save}
         />
       }
@@ -59,7 +69,8 @@ function DetailsForm({ title, action, initial, currencyLocked, onSave }: Props) 
         <CurrencyList
           header={titleField}
           value={form.values.currencyCode}
-          onChange={(currencyCode) => form.set({ currencyCode })}
+          onChange={setCurrency}
+          onMatch={setCurrency}
         />
       )}
     </Screen>

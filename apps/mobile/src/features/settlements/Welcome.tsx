@@ -1,5 +1,7 @@
 import { PERSON_COLORS } from '@tallyslip/core';
+import { router } from 'expo-router';
 import { View } from 'react-native';
+import { TextButton } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/layout';
 import { Text } from '@/components/Text';
@@ -48,11 +50,12 @@ export function Welcome() {
         Photograph the receipts, tap who had what, and send everyone the proof, to the cent.
       </Text>
       <Row gap="xs" style={styles.promise}>
-        <Icon name="lock" size={13} color="accent" />
-        <Text variant="control" color="accent">
+        <Icon name="lock" size={13} />
+        <Text variant="detail" color="muted">
           Everything stays on this phone
         </Text>
       </Row>
+      <TextButton label="New phone? Restore a backup" onPress={() => router.navigate('/about')} />
     </View>
   );
 }

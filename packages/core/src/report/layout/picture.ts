@@ -33,17 +33,28 @@ function printedWidth(picture: Size, area: Size): number {
   return Math.floor(Math.min(legible, picture.width * MOST_ENLARGEMENT));
 }
 
-/** One block for each page that the picture takes. A long one is cut into columns, not shrunk. */
-export function pictureBlocks(picture: Picture, area: Size): Block[] {
-  const width = printedWidth(picture, area);
-  const length = Math.max(1, Math.floor((width * picture.height) / picture.width));
+/** The part of the upright picture from `top` down, with `below` more of it under that part. */
+function column({ width, height }: Size, top: number, below: number, turns: number): string {
+  const position = [`0 ${-top}px`, `${-top}px 0`, `0 ${-below}px`, `${-below}px 0`][turns];
+  const [across, down] = turns % 2 === 0 ? [width, height] : [height, width];
+  // Turning leaves the layout alone, so margins give the image the room that it then covers.
+  const turned = `;transform:rotate(${turns * 90}deg);margin:${(height - down) / 2}px ${(width - across) / 2}px`;
+  return `<img width="${across}" height="${down}" style="object-position:${position}${turns ? turned : ''}">`;
+}
+
+/**
+ * One block for each page that the picture takes, after so many clockwise quarter turns.
+ * A long one is cut into columns, not shrunk.
+ */
+export function pictureBlocks(picture: Picture, area: Size, turns = 0): Block[] {
+  const upright = turns % 2 === 0 ? picture : { width: picture.height, height: picture.width };
+  const width = printedWidth(upright, area);
+  const length = Math.max(1, Math.floor((width * upright.height) / upright.width));
   const count = Math.max(1, Math.ceil((length - OVERLAP) / (area.height - OVERLAP)));
   const step = Math.ceil((length - OVERLAP) / count);
   const height = step + OVERLAP;
-  const columns = Array.from(
-    { length: count },
-    (_, at) =>
-      `<img width="${width}" height="${height}" style="object-position:0 ${-at * step}px">`,
+  const columns = Array.from({ length: count }, (_, at) =>
+    column({ width, height }, at * step, length - height - at * step, turns),
   );
 
   const perPage = Math.floor((area.width + GUTTER) / (width + GUTTER));

@@ -1,3 +1,5 @@
+import { tipTotal } from '../../edits/payments';
+import { turnsToUpright } from '../../model/corners';
 import { listOf } from '../../model/text';
 import { banner, gap, heightOf, sectionStart, withNext, type Block } from '../layout/blocks';
 import { joined, muted, pageOf, phrase, strong, type Content } from '../layout/markup';
@@ -74,6 +76,9 @@ function appendix(report: Report, evidence: Evidence, pageHeight: number): Block
     money(printedTotalMinor ?? 0),
   );
 
+  const tip = tipTotal(evidence.receipt, report.ledger.people);
+  const tipNote = tip > 0 ? `The total includes a tip of ${money(tip)}` : '';
+
   const blocks = evidence.pages.flatMap((picture) => {
     const place = sourcePages > 1 ? `Source page ${picture.page} of ${sourcePages}` : '';
     const caption = [
@@ -82,13 +87,16 @@ function appendix(report: Report, evidence: Evidence, pageHeight: number): Block
         banner(
           paper,
           'note',
-          joined([`SHA-256 ${sourceSha256}`, place, omission(evidence)], ' · '),
+          joined([`SHA-256 ${sourceSha256}`, place, tipNote, omission(evidence)], ' · '),
         ),
       ),
       gap(10),
     ];
     const area = { width: paper.width, height: pageHeight - heightOf(caption) };
-    return pictureBlocks(picture, area).flatMap((columns) => [...caption, columns]);
+    const read = evidence.receipt.lines.find(({ page }) => page === picture.page)?.corners;
+    return pictureBlocks(picture, area, read && turnsToUpright(read, picture)).flatMap(
+      (columns) => [...caption, columns],
+    );
   });
   return blocks.map((block, at) => (at === 0 ? { ...block, anchor: anchorOf(evidence) } : block));
 }

@@ -33,10 +33,11 @@ interface Props {
   size: Size;
   lines: readonly Line[];
   selectedId: string | undefined;
+  showDoubts?: boolean;
 }
 
 /** A page, with its selected line marked and its doubtful lines outlined. */
-export function PagePicture({ uri, size, lines, selectedId }: Props) {
+export function PagePicture({ uri, size, lines, selectedId, showDoubts }: Props) {
   const styles = useStyles();
   return (
     <>
@@ -50,7 +51,7 @@ export function PagePicture({ uri, size, lines, selectedId }: Props) {
       />
       {lines.map((line) => {
         const isSelected = line.id === selectedId;
-        if (!line.corners || !(isSelected || needsCheck(line))) return null;
+        if (!line.corners || !(isSelected || (showDoubts && needsCheck(line)))) return null;
         const box = boxOf(line.corners, size);
         const [width, height] = [
           box.width + 2 * MARK_PADDING * box.height,

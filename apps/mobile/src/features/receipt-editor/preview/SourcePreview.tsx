@@ -60,6 +60,7 @@ export function SourcePreview({
           <ZoomablePage
             key={image.uri}
             ref={controls}
+            showDoubts={receipt.reviewState === 'unreviewed'}
             lines={lines.filter((line) => (line.page ?? 1) === page)}
             {...{ image, size, selectedId, onSelect }}
           />

@@ -17,11 +17,12 @@ interface Props {
   /** The lines on this page. */
   lines: readonly Line[];
   selectedId: string | undefined;
+  showDoubts: boolean;
   onSelect(line: Line): void;
   ref: Ref<PageControls>;
 }
 
-export function ZoomablePage({ image, size, lines, selectedId, onSelect, ref }: Props) {
+export function ZoomablePage({ image, size, lines, selectedId, showDoubts, onSelect, ref }: Props) {
   const frame = useMemo(() => frameFor(image, size), [image, size]);
   const selected = lines.find(({ id }) => id === selectedId)?.corners;
   const opening =
@@ -87,7 +88,7 @@ export function ZoomablePage({ image, size, lines, selectedId, onSelect, ref }: 
     <GestureDetector gesture={gestures}>
       <View testID="preview" collapsable={false} style={StyleSheet.absoluteFill}>
         <Animated.View style={style}>
-          <PagePicture uri={image.uri} size={frame.page} {...{ lines, selectedId }} />
+          <PagePicture uri={image.uri} size={frame.page} {...{ lines, selectedId, showDoubts }} />
         </Animated.View>
       </View>
     </GestureDetector>

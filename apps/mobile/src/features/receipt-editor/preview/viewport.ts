@@ -1,4 +1,4 @@
-import type { Corners, Point } from '@tallyslip/core';
+import { turnsToUpright, type Corners, type Point } from '@tallyslip/core';
 
 export interface Size {
   width: number;
@@ -19,7 +19,8 @@ export interface Frame {
 }
 
 const MAX_SCALE = 8;
-const TEXT_MARGIN = 1.36;
+/** Beside a line, clear of the preview's buttons. */
+const SIDE_ROOM = 54;
 
 /** A distance on the screen, as a distance on the page. */
 export function onPage({ x, y }: Point, { scale, turns }: Viewpoint): Point {
@@ -73,9 +74,9 @@ export function boxOf(corners: Corners, page: Size) {
 
 /** Centres a line, upright, with its whole width in view. */
 export function viewOfLine(corners: Corners, frame: Frame): Viewpoint {
-  const { x, y, width, angle } = boxOf(corners, frame.page);
-  const turns = (4 - Math.round(angle / (Math.PI / 2))) % 4;
-  const scale = Math.min(frame.window.width / (width * TEXT_MARGIN), MAX_SCALE / 2);
+  const { x, y, width } = boxOf(corners, frame.page);
+  const turns = turnsToUpright(corners, frame.page);
+  const scale = Math.min((frame.window.width - 2 * SIDE_ROOM) / width, MAX_SCALE / 2);
   return keptInFrame({ x, y, scale, turns }, frame);
 }
 

@@ -25,6 +25,7 @@ import { Segmented } from '@/components/Segmented';
 import { withChoice } from '@/components/selection';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { TextField } from '@/components/TextField';
 import { useEntryForm } from '@/components/use-entry-form';
 import { useServices } from '@/state/hooks';
 import type { Scoped } from '../receipt-scope';
@@ -83,6 +84,7 @@ function AdjustmentForm({
   return (
     <Sheet
       title={existing ? adjustmentName(existing) : `Add ${form.values.kind}`}
+      figure={split && format(split.amountMinor)}
       hasUnsavedInput={form.isDirty}
       actions={
         existing &&
@@ -117,6 +119,7 @@ function AdjustmentForm({
         />
         {spread === 'custom' && (
           <AmountChecklist
+            wholeMinor={split?.amountMinor}
             scope={scope}
             typed={shares}
             onChange={(shares) => form.set({ shares })}
@@ -149,6 +152,11 @@ function AdjustmentForm({
           )}
         </Section>
       )}
+      <TextField
+        label="Name in the pack"
+        placeholder={KIND_NAMES[form.values.kind]}
+        {...form.field('label')}
+      />
     </Sheet>
   );
 }

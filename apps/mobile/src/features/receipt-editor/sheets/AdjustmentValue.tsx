@@ -41,7 +41,7 @@ function TipPresets({ scope, form, adjustmentId, base }: Props & { base: number 
       {service && charged && (
         <Notice
           tone="warning"
-          message={`Service is already charged: ${adjustmentName(service)} ${format(charged.amountMinor)}.`}
+          message={`Service is already charged: ${adjustmentName(service)} (${format(charged.amountMinor)}).`}
         />
       )}
       <Row wrap role="radiogroup" aria-label="Tip presets">
@@ -75,18 +75,19 @@ export function AdjustmentValue(props: Props) {
   const rate = isPercent ? attempt(() => parsePercent(value, scope.locale)).value : undefined;
   const fineAmount =
     rate && toBasisPoints(rate) === null && typedMagnitude(rateOf(base, rate), scope);
+  // A rate turns into the amount that it gave, so that 18% does not become 18.00.
+  const enterAs = (next: typeof inputType) =>
+    form.set({
+      inputType: next,
+      ...(rate && next === 'amount' && { value: typedMagnitude(rateOf(base, rate), scope) }),
+    });
 
   return (
     <Column gap="md">
       {kind === 'tip' && <TipPresets {...props} base={base} />}
       <Row wrap style={{ alignItems: 'flex-start' }}>
         <View style={{ flexGrow: 1, minWidth: 140 }}>
-          <Segmented
-            label="Enter as"
-            options={INPUT_NAMES}
-            value={inputType}
-            onChange={(inputType) => form.set({ inputType })}
-          />
+          <Segmented label="Enter as" options={INPUT_NAMES} value={inputType} onChange={enterAs} />
         </View>
         <View style={{ flexGrow: 1, flexBasis: value.length > 9 ? 220 : 140 }}>
           <NumberField
@@ -102,7 +103,7 @@ export function AdjustmentValue(props: Props) {
         <TextButton
           icon="arrow-right-circle"
           label={`Use the amount ${fineAmount}`}
-          onPress={() => form.set({ inputType: 'amount', value: fineAmount })}
+          onPress={() => enterAs('amount')}
         />
       )}
     </Column>

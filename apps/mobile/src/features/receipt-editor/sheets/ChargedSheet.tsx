@@ -1,4 +1,12 @@
-import { convertReceipt, ensure, formatMoney, isConverted } from '@tallyslip/core';
+import {
+  convertReceipt,
+  ensure,
+  formatMoney,
+  undoConversion,
+  type Minor,
+  type ReceiptEdit,
+} from '@tallyslip/core';
+import { dequal } from 'dequal';
 import { Button } from '@/components/Button';
 import { useClose } from '@/components/leaving';
 import { Sheet } from '@/components/Sheet';
@@ -6,6 +14,7 @@ import { Text } from '@/components/Text';
 import { NumberField } from '@/components/TextField';
 import { useEntryForm } from '@/components/use-entry-form';
 import type { Scoped } from '../receipt-scope';
+import { useLastConversion } from '../use-last-conversion';
 import { parseMagnitude, typedMagnitude } from './typed-shares';
 
 export function ChargedSheet({ scope: { ledger, receipt, breakdown, locale, change } }: Scoped) {
@@ -13,16 +22,28 @@ export function ChargedSheet({ scope: { ledger, receipt, breakdown, locale, chan
   const { foreign = ledger.settlement } = receipt;
   const home = { currency: ledger.settlement, locale };
   const total = receipt.printedTotalMinor ?? 0;
+  const last = useLastConversion(receipt);
   const form = useEntryForm(
-    { charged: isConverted(receipt) ? typedMagnitude(total, home) : '' },
+    { charged: last ? typedMagnitude(last.printedTotalMinor ?? 0, home) : '' },
     {
       charged: ({ charged }) =>
         ensure(parseMagnitude(charged, home) > 0, 'The amount charged must be more than 0.'),
     },
   );
+  // The same charge keeps its payments, which scaling there and back could shift by a unit.
+  const convertTo =
+    (chargedMinor: Minor): ReceiptEdit =>
+    (current, ...rest) => {
+      const converted = convertReceipt(chargedMinor)(current, ...rest);
+      const unchanged =
+        last?.printedTotalMinor === converted.printedTotalMinor &&
+        last.foreign?.totalMinor === converted.foreign?.totalMinor &&
+        dequal(undoConversion(last, ...rest).payments, current.payments);
+      return unchanged ? { ...converted, payments: last.payments } : converted;
+    };
   const convert = () =>
     form.submit(async ({ charged }) => {
-      if (await change(convertReceipt(parseMagnitude(charged, home)))) close();
+      if (await change(convertTo(parseMagnitude(charged, home)))) close();
     });
   const disabledReason =
     breakdown.differenceMinor === 0

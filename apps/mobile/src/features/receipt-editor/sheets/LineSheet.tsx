@@ -70,7 +70,7 @@ function LinePeople({
         onChange={(splitMode) => form.set({ splitMode })}
       />
       {splitMode === 'customAmount' ? (
-        <AmountChecklist {...{ scope, typed, onChange }} />
+        <AmountChecklist wholeMinor={split?.amountMinor} {...{ scope, typed, onChange }} />
       ) : (
         <PeopleChecklist
           {...{ scope, split, typed, onChange }}
@@ -85,7 +85,13 @@ function LineForm({ scope, line }: Scoped & { line: Line | undefined }) {
   const { ledger, receipt, currency, format, change } = scope;
   const { newId } = useServices();
   const close = useClose();
-  const form = useEntryForm(lineValues(line, scope), lineRules(scope));
+  const form = useEntryForm(
+    {
+      ...lineValues(line, scope),
+      isRefund: (line?.amountMinor ?? receipt.printedTotalMinor ?? 0) < 0,
+    },
+    lineRules(scope),
+  );
   const [lastAdded, setLastAdded] = useState<string>();
   const [descriptionInput, amountInput] = [useRef<TextInput>(null), useRef<TextInput>(null)];
   const amountsLocked = isConverted(receipt);

@@ -1,3 +1,4 @@
+import { isConverted, reverseReceipt } from '@tallyslip/core';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
@@ -5,23 +6,18 @@ import { useClose } from '@/components/leaving';
 import { ListRow } from '@/components/rows';
 import { Sheet } from '@/components/Sheet';
 import { receiptHref, settlementHref } from '@/routes';
-import { useAction, useSession } from '@/state/hooks';
-import { readReceipt } from '@/state/reading-actions';
+import { useAction } from '@/state/hooks';
 import type { Scoped } from '../receipt-scope';
 import { useDeleteReceipt } from '../use-delete-receipt';
+import { useReadAgain } from '../use-read-again';
 
 export function OptionsSheet({ scope }: Scoped) {
-  const { address, ledger, receipt } = scope;
-  const session = useSession();
+  const { address, ledger, receipt, change } = scope;
   const close = useClose();
   const { run } = useAction();
   const askToDelete = useDeleteReceipt(scope);
-  const isBlank =
-    receipt.lines.length + receipt.adjustments.length === 0 && receipt.printedTotalMinor === null;
-  const readAgain = () => {
-    void run('Could not save the lines', () => readReceipt(session, address));
-    close();
-  };
+  const readAgain = useReadAgain(scope);
+  const isReturn = (receipt.printedTotalMinor ?? 0) < 0;
 
   return (
     <Sheet title="Receipt options">
@@ -44,11 +40,24 @@ export function OptionsSheet({ scope }: Scoped) {
             }
           />
         )}
-        {!!receipt.sourcePath && isBlank && (
+        {receipt.lines.length > 0 && !isConverted(receipt) && (
+          <ListRow
+            leading={<Icon name="corner-up-left" color="accent" />}
+            label={isReturn ? 'Make it a purchase' : 'Make it a return slip'}
+            detail="Reverses the sign of every amount"
+            onPress={() =>
+              run('Could not reverse it', async () => (await change(reverseReceipt)) && close())
+            }
+          />
+        )}
+        {readAgain && (
           <ListRow
             leading={<Icon name="refresh-cw" color="accent" />}
             label="Read the text again"
-            onPress={readAgain}
+            onPress={() => {
+              readAgain();
+              close();
+            }}
           />
         )}
         <ListRow

@@ -4,6 +4,7 @@ import { useClose } from '@/components/leaving';
 import { PersonChoice } from '@/components/PersonChoice';
 import { Section } from '@/components/Section';
 import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
 import { useEntryForm } from '@/components/use-entry-form';
 import type { Scoped } from '../receipt-scope';
 import { AmountChecklist } from './ShareRows';
@@ -34,7 +35,7 @@ export function PayersSheet({ scope }: Scoped) {
       : (form.errors.paid ??
         remainderText(total - sumOf(payers, (one) => one.amountMinor), format));
   const canSplitOffTip =
-    mainPayer && payers.length <= 2 && breakdown.differenceMinor === 0 && tip > 0 && tip < total;
+    payers.length <= 2 && breakdown.differenceMinor === 0 && tip > 0 && tip < total;
   const save = () =>
     form.submit(async () => {
       if (await change(setPayments(payers))) close();
@@ -48,12 +49,16 @@ export function PayersSheet({ scope }: Scoped) {
     >
       <Section label={`Payments towards ${format(total)}`}>
         <AmountChecklist
+          wholeMinor={total}
           scope={scope}
           typed={form.values.paid}
           onChange={(paid) => form.set({ paid })}
         />
       </Section>
-      {canSplitOffTip && (
+      {canSplitOffTip && !mainPayer && (
+        <Text color="muted">For a tip paid apart, first tick who paid the bill.</Text>
+      )}
+      {canSplitOffTip && mainPayer && (
         <Section
           label={`If not ${nameOf(people, mainPayer.personId)}, who paid the ${format(tip)} tip?`}
         >

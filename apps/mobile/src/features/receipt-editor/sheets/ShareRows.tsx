@@ -1,4 +1,4 @@
-import { attempt, parseWeight, type Person, type Split } from '@tallyslip/core';
+import { attempt, parseWeight, sumOf, type Minor, type Person, type Split } from '@tallyslip/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
@@ -10,7 +10,13 @@ import { Text } from '@/components/Text';
 import { NumberField } from '@/components/TextField';
 import { space } from '@/theme';
 import type { Scoped } from '../receipt-scope';
-import { forPeople, parseMagnitude, type TypedShares } from './typed-shares';
+import {
+  forPeople,
+  parseMagnitude,
+  parseShares,
+  typedMagnitude,
+  type TypedShares,
+} from './typed-shares';
 
 /** The width of a field that shows so many figures whole. */
 function useFieldWidth() {
@@ -71,7 +77,10 @@ export function AmountChecklist({
   scope,
   typed,
   onChange,
-}: Omit<ChoiceProps, 'split' | 'control'>) {
+  wholeMinor,
+}: Omit<ChoiceProps, 'split' | 'control'> & { wholeMinor: Minor | undefined }) {
+  const given = attempt(() => sumOf(parseShares(typed, scope), (share) => share.amountMinor)).value;
+  const rest = given === undefined ? 0 : Math.abs(wholeMinor ?? 0) - given;
   const widthFor = useFieldWidth();
   const amountField = ({ id, name }: Person) => {
     const text = typed[id] ?? '';
@@ -80,10 +89,21 @@ export function AmountChecklist({
         <NumberField
           hideLabel
           label={`Amount for ${name}`}
-          placeholder={scope.format(0)}
+          placeholder={rest > 0 ? 'Rest?' : scope.format(0)}
           value={text}
           error={text.trim() ? attempt(() => parseMagnitude(text, scope)).error : undefined}
           onChangeText={(text) => onChange({ ...typed, [id]: text })}
+          suffix={
+            text === '' &&
+            rest > 0 && (
+              <IconButton
+                icon="corner-down-left"
+                color="accent"
+                label={`The rest for ${name}`}
+                onPress={() => onChange({ ...typed, [id]: typedMagnitude(rest, scope) })}
+              />
+            )
+          }
           style={styles.right}
         />
       </View>

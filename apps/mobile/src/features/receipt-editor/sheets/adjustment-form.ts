@@ -1,6 +1,8 @@
 import {
   ensure,
   formatBasisPoints,
+  limitedText,
+  LIMITS,
   parsePercent,
   toBasisPoints,
   type Adjustment,
@@ -18,6 +20,7 @@ import {
 
 export interface AdjustmentValues {
   kind: AdjustmentKind;
+  label: string;
   inputType: Adjustment['inputType'];
   value: string;
   spread: Adjustment['allocation'] | 'lines';
@@ -27,6 +30,7 @@ export interface AdjustmentValues {
 
 export const newAdjustmentValues = (kind: AdjustmentKind): AdjustmentValues => ({
   kind,
+  label: '',
   inputType: 'amount',
   value: '',
   spread: 'proportional',
@@ -35,10 +39,19 @@ export const newAdjustmentValues = (kind: AdjustmentKind): AdjustmentValues => (
 });
 
 export function adjustmentValues(adjustment: Adjustment, notation: Notation): AdjustmentValues {
-  const { kind, inputType, value, allocation, customShares = [], onlyLines } = adjustment;
+  const {
+    kind,
+    label = '',
+    inputType,
+    value,
+    allocation,
+    customShares = [],
+    onlyLines,
+  } = adjustment;
   const basisPoints = inputType === 'percent' ? value : onlyLines?.basisPoints;
   return {
     kind,
+    label,
     inputType: basisPoints === undefined ? 'amount' : 'percent',
     value:
       basisPoints === undefined
@@ -50,6 +63,8 @@ export function adjustmentValues(adjustment: Adjustment, notation: Notation): Ad
   };
 }
 
+const validLabel = (text: string) => limitedText(text, 'A name', LIMITS.descriptionLength);
+
 function parseValue({ inputType, value }: AdjustmentValues, notation: Notation): number {
   if (inputType === 'amount') return parseMagnitude(value, notation);
   const basisPoints = toBasisPoints(parsePercent(value, notation.locale));
@@ -58,6 +73,7 @@ function parseValue({ inputType, value }: AdjustmentValues, notation: Notation):
 }
 
 export const adjustmentRules = (notation: Notation): Rules<AdjustmentValues> => ({
+  label: ({ label }) => validLabel(label),
   value: (values) => parseValue(values, notation),
   shares: ({ spread, shares }) => spread === 'custom' && parseShares(shares, notation),
   lineIds: ({ spread, lineIds }) =>
@@ -70,10 +86,11 @@ export function toAdjustment(
   values: AdjustmentValues,
   notation: Notation,
 ): Adjustment {
-  const { customShares, onlyLines, label, ...kept } = base;
+  const { customShares, onlyLines, label: _, ...kept } = base;
   const { kind, inputType, spread, lineIds } = values;
   const value = parseValue(values, notation);
-  const common = { ...kept, ...(label && kind === base.kind && { label }), kind, inputType, value };
+  const label = validLabel(values.label);
+  const common = { ...kept, ...(label && { label }), kind, inputType, value };
   if (spread === 'custom')
     return { ...common, allocation: spread, customShares: parseShares(values.shares, notation) };
   if (spread !== 'lines') return { ...common, allocation: spread };

@@ -31,11 +31,10 @@ export interface LineValues {
   weights: TypedShares;
 }
 
-export const lineValues = (line: Line | undefined, notation: Notation): LineValues => ({
+export const lineValues = (line: Line | undefined, notation: Notation) => ({
   description: line?.description ?? '',
   quantity: formatQuantity(line?.quantity ?? 1, notation.locale),
   amount: line ? typedMagnitude(line.amountMinor, notation) : '',
-  isRefund: (line?.amountMinor ?? 0) < 0,
   splitMode: line?.splitMode ?? 'equal',
   amounts: typeShares(line?.shares ?? [], notation),
   weights: Object.fromEntries(
