@@ -19,7 +19,7 @@ const EDGES = new RegExp(`^[^\\d${LETTERS}(#]+|[^\\d${LETTERS})%]+$`, 'g');
 const CLUTTER =
   /^\d\d? {2}| {2}R\w$|\d{6,}( *[A-Z]{1,2} *$)?|^\d{4,5} (?!.*\d)|([\d.]+ *)?@.*|\b(RM|Rp|EUR|USD|CHF)\W*$/g;
 
-/** A tax's code and base: "T1= 11.20 @ 6.5% Tax". */
+/** A tax's code and base: "A= 20.00 @ 5% Tax". */
 const WORKINGS = /\S*=|@|\$?\d+[.,]\d\d(?!\d* ?%)/g;
 const WRAPPING_LENGTH = 20;
 
@@ -28,7 +28,7 @@ const trimmed = (text: string) => text.replace(EDGES, '');
 const tidied = (text: string) =>
   trimmed(text.replace(CLUTTER, ' '))
     .replace(/\s+/g, ' ')
-    // A digit inside a word is a misread letter: "Mi1ler".
+    // A digit inside a word is a misread letter: "Ro11s".
     .replace(/([a-z])(1+)(?=[a-z])/g, (_, letter, ones) => letter + 'l'.repeat(ones.length))
     .replace(/([A-Z])0(?=[A-Z])/g, '$1O');
 

@@ -21,9 +21,10 @@ const REACH = 2;
 const BEND_LENGTH = 10;
 
 const CANDIDATES = 6;
-const UNPAIRED = { price: 4, other: 0.8 };
-/** A date, a time, a phone number, or a label with its value. */
-const HEADING = /\d[:/]\d|\d{3}-\d{4}|: ?[A-Za-z#]|^(table|guests?|qty|descr)/i;
+const UNPAIRED = { price: 4, other: 0.5 };
+/** A date, a time, a phone number, a label with its value, or a farewell. */
+const HEADING =
+  /\d[:/]\d|\d{3}-\d{4}|: ?[A-Za-z#]|^(table|guests?|qty|descr)|\b(thank|please|you)\b/i;
 
 /** Bent paper shifts neighbouring prices alike, so an offset is judged by the one before it. */
 function surprise(offset: number, level: number, { figures, offset: before }: Pairing): number {

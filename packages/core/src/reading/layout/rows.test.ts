@@ -47,6 +47,14 @@ describe('rows', () => {
     expect(itemsIn(printed(BILL, warp))).toEqual(ITEMS);
   });
 
+  it('keeps a column’s heading out of the first name, where the column sags', () => {
+    const name = 'Leek soup with rye bread and butter';
+    const sagging = ({ x, y }) => ({ x, y: y + (x > 0.7 ? 0.0185 : 0) });
+    expect(itemsIn(printed(BILL.replace('Leek soup', `| Price\n  ${name}`), sagging))[0]).toBe(
+      `${name} 600`,
+    );
+  });
+
   it('takes boxes in any order, as Vision gives a column at a time', () => {
     const byColumn = printed(BILL).sort((a, b) => b.corners[0].x - a.corners[0].x);
     expect(itemsIn(byColumn)).toEqual(ITEMS);

@@ -45,6 +45,8 @@ function runsOf(boxes: readonly Box[], spine: number): Run[] {
 
 /** Numbers, with at most a currency or a tax letter. */
 const FIGURES = /^[^\d]{0,2}$|^[^\d]{0,4}\d[\d\s.,:$xXoO@*-]*[^\d]{0,3}$/;
+/** It belongs to the column too, or it could take the first price's place beside its name. */
+const COLUMN_HEADING = /^(price|preis|prix|precio|prezzo|preço|prijs|harga)\b\D*$/i;
 /** Figures nearer the margin than this are quantities and article numbers. */
 const INDENT = 5;
 
@@ -54,7 +56,7 @@ function joinIntoRows(boxes: readonly Box[], slack: number): Row[] {
     const near = boxes.slice(Math.max(0, at - NEIGHBOURS), at + NEIGHBOURS);
     return (
       line.text.length < 30 &&
-      FIGURES.test(line.text) &&
+      (FIGURES.test(line.text) || COLUMN_HEADING.test(line.text)) &&
       near.some((box) => box.left < left - INDENT)
     );
   });

@@ -47,7 +47,7 @@ describe('notations', () => {
     ['prices before their names', '6.00 Leek soup; 4.50 Side salad; 10.50 Total', '600 450 = 1050'],
     [
       'supplier numbers among the prices',
-      `${'Art. 50319 | 22621; Lamp  9,99 | 0; '.repeat(3)}Summe | 29,97`,
+      `${'Art. 12345 | 67890; Lamp  9,99 | 0; '.repeat(3)}Summe | 29,97`,
       '999 999 999 = 2997',
       'EUR',
     ],

@@ -6,7 +6,7 @@ const LEADING =
   /^(\d{1,2})(?:[.,]0{1,3})?(?: {0,2}[xX×*] ?(?![a-z])|(?=[A-Z][a-z]{2})| +(?!%|\d\/|(oz|pcs?|lb|kg|for|OZ|PCS?|LB|KG|FOR)\b))/;
 const TRAILING = /(?:^| )(?:[x×] ?|[ (])(\d{1,2})$| (\d{1,2}) ?[x×]$/i;
 
-/** "3 @ 1.50", "0,792 kg x 2,49", "$10.00 each". */
+/** "3 @ 1.50", "0,500 kg x 3,00", "$4.00 each". */
 export const RATE =
   /@|\d ?(kg|lbs?|[1i]b|stk?|pcs?)?\.? *[x×*] *\D{0,2}\d|\d *[x×*/]$|\/ ?(kg|[l1i]b|ea|l|g|gal)\b|\d ?(each|ea)\b|\d ?for\b/i;
 
