@@ -22,29 +22,32 @@ function newProcess(repository) {
   return register.mock.calls.findLast(([name]) => name === 'main')![1]();
 }
 
-test('a photo opens though the camera outlived the process', async () => {
-  const repository = await phoneServices().openRepository();
-  const Before = newProcess(repository);
-  render(<Before />);
-  await tap('Create settlement');
-  await userEvent.paste(await screen.findByLabelText('Title'), 'Dinner');
-  await tap('Create');
-  for (const name of ['Ana', 'Ben']) {
-    const field = await screen.findByLabelText('Add a person');
-    await userEvent.type(field, name, { submitEditing: true });
-    await screen.findByText(name);
-  }
-  await tap('Add receipt');
-  ExponentImagePicker.launchCameraAsync.mockImplementationOnce(() => {
-    leaveInCache('ImagePicker', 'jpg', DINNER);
-    return new Promise(() => {});
-  });
-  await tap(/^Camera/);
-  await waitFor(() => expect(filesUnder(Paths.cache)).toHaveLength(1));
-  screen.unmount();
+test.each(['process', 'activity'])(
+  'a photo opens though the camera outlived the %s',
+  async (lost) => {
+    const repository = await phoneServices().openRepository();
+    const Before = newProcess(repository);
+    render(<Before />);
+    await tap('Create settlement');
+    await userEvent.paste(await screen.findByLabelText('Title'), 'Dinner');
+    await tap('Create');
+    for (const name of ['Ana', 'Ben']) {
+      const field = await screen.findByLabelText('Add a person');
+      await userEvent.type(field, name, { submitEditing: true });
+      await screen.findByText(name);
+    }
+    await tap('Add receipt');
+    ExponentImagePicker.launchCameraAsync.mockImplementationOnce(() => {
+      leaveInCache('ImagePicker', 'jpg', DINNER);
+      return new Promise(() => {});
+    });
+    await tap(/^Camera/);
+    await waitFor(() => expect(filesUnder(Paths.cache)).toHaveLength(1));
+    screen.unmount();
 
-  const After = newProcess(repository);
-  render(<After />);
-  await screen.findByText(/Ribeye/);
-  expect(alert).not.toHaveBeenCalled();
-});
+    const After = lost === 'process' ? newProcess(repository) : Before;
+    render(<After />);
+    await screen.findByText(/Ribeye/);
+    expect(alert).not.toHaveBeenCalled();
+  },
+);

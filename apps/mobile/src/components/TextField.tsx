@@ -73,6 +73,8 @@ export function TextField(props: TextFieldProps) {
           }}
           style={[styles.input, !suffix && styles.inset, style]}
           {...input}
+          // Android would select all again when the field grows, and the next digit would replace it.
+          selectTextOnFocus={!!input.selectTextOnFocus && !focused}
         />
         {typeof suffix === 'string' ? (
           <Text variant="detail" color="muted" style={[styles.inset, styles.unit]}>

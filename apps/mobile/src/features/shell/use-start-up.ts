@@ -6,13 +6,14 @@ import { describeFailure, orShowFailure } from '@/state/failures';
 import { useServices } from '@/state/hooks';
 import { readReceipt } from '@/state/reading-actions';
 import { openSession, type Session } from '@/state/session';
+import { recoverPendingSource } from '@/state/source-actions';
 import { resumeAfterStart } from '@/state/start';
 
-// The shell mounts again after a crash, and one connection must keep one queue.
+// The shell mounts again after a crash or in a new activity. One connection must keep one queue.
 const sessions = new WeakMap<Services, Session>();
 
-async function resume(session: Session) {
-  const recovered = await resumeAfterStart(session);
+async function resume(session: Session, isNew: boolean) {
+  const recovered = await (isNew ? resumeAfterStart(session) : recoverPendingSource(session));
   if (!recovered) return;
   router.push(receiptHref(recovered), { withAnchor: true });
   await readReceipt(session, recovered);
@@ -20,10 +21,11 @@ async function resume(session: Session) {
 
 async function start(services: Services): Promise<Session> {
   const running = sessions.get(services);
-  if (running) return running;
-  const session = await openSession(services);
+  const session = running ?? (await openSession(services));
   sessions.set(services, session);
-  void orShowFailure(services, 'Could not finish the last receipt', () => resume(session));
+  void orShowFailure(services, 'Could not finish the last receipt', () =>
+    resume(session, !running),
+  );
   return session;
 }
 

@@ -7,8 +7,8 @@ import type { Paper } from './paper';
 import { withPicture } from './picture';
 import { styleSheet } from './styles';
 
-/** A phone kills a web view that is handed much more HTML than this, images included. */
-const PART_CHARACTERS = 20_000_000;
+/** Images included. Android's web view turns the HTML into base64, and drops it past 20 MiB. */
+const PART_CHARACTERS = 14_000_000;
 /** A print cannot be cancelled and is given up after a while, so none may be very long. */
 const PART_PAGES = 400;
 
