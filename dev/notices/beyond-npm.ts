@@ -15,6 +15,8 @@ export const BEYOND_NPM: readonly Component[] = [
   ['Abseil, FlatBuffers', 'Apache-2.0', 'Google LLC'],
   ['Protocol Buffers, RE2, XNNPACK', 'BSD-3-Clause', 'Google LLC and contributors'],
   ['cpuinfo, pthreadpool', 'BSD-2-Clause', 'Google, Facebook, Georgia Tech and Marat Dukhan'],
+  ['KleidiAI', 'Apache-2.0', 'Arm Limited'],
+  ['Dawn', 'BSD-3-Clause', 'the Dawn and Tint authors'],
   ['JSON for Modern C++', 'MIT', 'Niels Lohmann'],
   ['Eigen', 'MPL-2.0', 'the Eigen authors. Its source is at gitlab.com/libeigen/eigen'],
 

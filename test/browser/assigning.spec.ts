@@ -11,12 +11,12 @@ test('painting toggles a person on a line, with running totals', async ({ phone,
   await expect(app.person('Assign to', 'Ana')).toContainText('10.00');
 
   await app.paint('Ben', 'Soup');
-  await app.expectLines('Soup, Ana and Ben', 'Salad, Ana');
+  await app.expectLines('Soup Ana and Ben', 'Salad Ana');
   await expect(app.person('Assign to', 'Ana')).toContainText('7.00');
   await expect(app.person('Assign to', 'Ben')).toContainText('3.00');
 
   await app.tick(/^Soup/);
-  await app.expectLines('Soup, Ana', 'Salad, Ana');
+  await app.expectLines('Soup Ana', 'Salad Ana');
 });
 
 test('Everyone can leave a guest out, on the rest too', async ({ phone, app }) => {
@@ -28,7 +28,7 @@ test('Everyone can leave a guest out, on the rest too', async ({ phone, app }) =
   await app.tick(/^Soup/);
   await app.tap('Everyone on the rest');
 
-  await app.expectLines('Soup, Ana and Cy', 'Salad, Ana and Cy');
+  await app.expectLines('Soup Ana and Cy', 'Salad Ana and Cy');
 });
 
 test('three beers split 2 and 1 with steppers', async ({ phone, app }) => {
@@ -40,7 +40,7 @@ test('three beers split 2 and 1 with steppers', async ({ phone, app }) => {
   await expect(app.role('checkbox', 'Ben 15.00')).toBeChecked();
   await app.finish();
 
-  await app.expectLines('3 × Beer, Ana and Ben, Split 1 : 2');
+  await app.expectLines('3 × Beer Split 1 : 2 Ana and Ben');
 });
 
 test('custom amounts say what is left, and save only once they sum', async ({ phone, app }) => {
@@ -63,7 +63,7 @@ test('a coupon follows its item’s people', async ({ phone, app }) => {
   await phone.startAtReceipt(ledger([receipt({ lines: [coffee, coupon] })]));
   await app.paint('Cy', 'Coffee');
 
-  await app.expectLines('Coffee, Cy', 'Coupon, Cy, Goes with its item');
+  await app.expectLines('Coffee Cy', 'Coupon Goes with its item Cy');
   await expect(app.person('Assign to', 'Cy')).toContainText('10.00');
 });
 
@@ -94,5 +94,5 @@ test('the tip presets say when service is already charged', async ({ phone, app 
   await phone.startAtReceipt(ledger([lunch({ adjustments: [service] })]));
   await app.tap('Tip');
 
-  await expect(app.text('Service is already charged: Service charge 1.25.')).toBeVisible();
+  await expect(app.text('Service is already charged: Service charge (1.25).')).toBeVisible();
 });

@@ -40,7 +40,7 @@ test('manual lines go in on Return, and the receipt takes their total', async ({
   await app.type('Description', 'Toll\n');
   await app.type('Amount', '3,5\n');
   await app.finish('Done');
-  await app.expectLines('Fuel, unassigned', 'Toll, unassigned');
+  await app.expectLines('Fuel unassigned', 'Toll unassigned');
 
   await app.tap(/Use 48\.60 as the total/);
   await expect(app.field('Printed total')).toHaveValue('48.60');
@@ -100,12 +100,12 @@ test('Undo steps back through edits, and brings a deleted line back', async ({ p
   await app.paint('Cy', 'Salad');
   await app.tap(/^Edit Soup/);
   await app.finish('Delete line');
-  await app.expectLines('Salad, Ben and Cy');
+  await app.expectLines('Salad Ben and Cy');
 
   await app.tap('Undo');
-  await app.expectLines('Soup, Ana', 'Salad, Ben and Cy');
+  await app.expectLines('Soup Ana', 'Salad Ben and Cy');
   await app.tap('Undo');
-  await app.expectLines('Soup, Ana', 'Salad, Ben');
+  await app.expectLines('Soup Ana', 'Salad Ben');
   await expect(app.button('Undo')).toBeDisabled();
 });
 
@@ -136,7 +136,7 @@ test.describe('lines are reordered', () => {
     await app.tap('Move Soup down');
     await expect(app.button('Move Salad up')).toBeDisabled();
     await app.tap('Move Tea up', 'Done');
-    await app.expectLines('Salad, Ben', 'Tea, Cy', 'Soup, Ana');
+    await app.expectLines('Salad Ben', 'Tea Cy', 'Soup Ana');
   });
 
   test('by dragging', async ({ app, page }) => {
@@ -156,6 +156,6 @@ test.describe('lines are reordered', () => {
 
     await expect(app.button('Move Soup down')).toBeDisabled();
     await app.tap('Done');
-    await app.expectLines('Salad, Ben', 'Tea, Cy', 'Soup, Ana');
+    await app.expectLines('Salad Ben', 'Tea Cy', 'Soup Ana');
   });
 });

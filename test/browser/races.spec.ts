@@ -68,7 +68,7 @@ test.describe('a double tap', () => {
     await app.finish('Done');
     await app.tap('Everyone on the rest');
 
-    await app.expectLines('Soup, Ana', 'Salad, Ben', 'Item, Ana, Ben and Cy');
+    await app.expectLines('Soup Ana', 'Salad Ben', 'Item Ana, Ben and Cy');
   });
 
   test('records each repayment once', async ({ phone, app }) => {

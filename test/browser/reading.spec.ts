@@ -46,12 +46,12 @@ test('a line read with confidence below 0.5 stands out until it is checked', asy
     },
   });
   await addFile(app, phone, DINNER.file);
-  await app.expectLines('Soup, unassigned, Check against the receipt', 'Salad, unassigned');
+  await app.expectLines('Soup Check against the receipt unassigned', 'Salad unassigned');
   await expect(app.front.getByTestId('doubt-mark')).toHaveCount(1);
 
   await app.tap(/^Edit Soup/);
   await app.finish();
-  await app.expectLines('Soup, unassigned', 'Salad, unassigned');
+  await app.expectLines('Soup unassigned', 'Salad unassigned');
 });
 
 test('reading shows its progress, and Cancel leads to manual entry', async ({ phone, app }) => {
@@ -66,7 +66,7 @@ test('reading shows its progress, and Cancel leads to manual entry', async ({ ph
   await app.field('Description').fill('Whole bill');
   await app.field('Amount').fill('166.16');
   await app.finish();
-  await app.expectLines('Whole bill, unassigned');
+  await app.expectLines('Whole bill unassigned');
   expect(await phone.sourceFiles()).toHaveLength(1);
 });
 
@@ -90,7 +90,7 @@ test('a PDF of eight pages has its first five read, and says so', async ({
   await addFile(app, phone, 'long.pdf', pdf);
 
   await expect(app.front).toContainText('Read 5 of 8 pages');
-  await app.expectLines(...dishes.slice(0, 5).map((dish) => `${dish}, unassigned`));
+  await app.expectLines(...dishes.slice(0, 5).map((dish) => `${dish} unassigned`));
 });
 
 test('a PDF is read across its pages, and the preview pages through it', async ({ phone, app }) => {

@@ -22,7 +22,7 @@ test('a receipt in francs cannot pass as euros, and is rescaled to what was char
   await app.finish('Convert');
   await expect(app.front).toContainText('13.25 CHF, charged as 14.20 EUR');
   // 14.20 by 5.60 : 4.45 : 3.20 is 6.0015, 4.7691 and 3.4294, so the last two round up.
-  await expect(app.button('Edit Cappuccino, 6.00')).toContainText('5.60 CHF');
+  await expect(app.button('Edit Cappuccino, 6.00, 5.60 CHF')).toContainText('5.60 CHF');
   await app.tap('Mark reviewed', 'Finalize');
   await expect(app.plan()).toHaveText(['Ben → Ana 4.77', 'Cy → Ana 3.43']);
 
@@ -41,7 +41,7 @@ test('1,500 yen charged as 9.87 dollars', async ({ phone, app }) => {
   await app.field('Amount charged').fill('9.87');
   await app.finish('Convert');
 
-  await expect(app.button('Edit Ramen, 6.58')).toContainText('1,000 JPY');
+  await expect(app.button('Edit Ramen, 6.58, 1,000 JPY')).toContainText('1,000 JPY');
   await app.tap('Mark reviewed');
   // The gyoza's 3.29 is 1.65 for Ana and 1.64 for Cy.
   await app.expectNets({ Ana: '+8.22', Ben: '−6.58', Cy: '−1.64' });

@@ -12,10 +12,10 @@ test('every edit and the source outlive a restart', async ({ phone, app }) => {
   await app.field('Merchant').fill(merchant);
   await app.person('Paid by', 'Ben').click();
   await app.paint('Cy', 'Soup');
-  await app.expectLines('Soup, Cy', 'Salad, unassigned');
+  await app.expectLines('Soup Cy', 'Salad unassigned');
 
   await phone.open();
-  await app.expectLines('Soup, Cy', 'Salad, unassigned');
+  await app.expectLines('Soup Cy', 'Salad unassigned');
   await expect(app.field('Merchant')).toHaveValue(merchant);
   await expect(app.person('Paid by', 'Ben')).toBeChecked();
   await expect(app.front.getByTestId('preview')).toBeVisible();
@@ -51,7 +51,7 @@ test('a line that does not fit on the disk stays typed, and saves once there is 
 
   await phone.set({ diskFull: false });
   await app.finish();
-  await app.expectLines('Soup, Ana', 'Salad, Ben', 'Bread, unassigned');
+  await app.expectLines('Soup Ana', 'Salad Ben', 'Bread unassigned');
 });
 
 test('a screen that crashes offers a way back', async ({ phone, app }) => {

@@ -59,18 +59,17 @@ export class App {
   reconciliation = () => this.front.getByTestId('reconciliation');
   plan = () => this.role('list', 'Transfer plan').getByRole('listitem');
 
-  /** The editor's lines from the top, as a screen reader says them: "Soup, Ana and Ben". */
-  async expectLines(...labels: string[]) {
+  /** The editor's lines from the top, as a screen reader says them: "Soup Ana and Ben". */
+  async expectLines(...names: string[]) {
+    const rows = names.map((name) => this.button(name).or(this.role('checkbox', name)));
+    for (const row of rows) await expect(row).toBeVisible();
+    await expect(this.front.getByTestId('line')).toHaveCount(rows.length);
     // The list reuses its rows, so their order in the page means nothing.
-    const fromTop = () =>
-      this.front
-        .getByTestId('line')
-        .evaluateAll((rows) =>
-          rows
-            .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
-            .map((row) => row.querySelector('[aria-label]')!.ariaLabel),
-        );
-    await expect.poll(fromTop).toEqual(labels);
+    const areInOrder = async () => {
+      const tops = await Promise.all(rows.map(async (row) => (await row.boundingBox())!.y));
+      return tops.slice(1).every((top, above) => top > tops[above]!);
+    };
+    await expect.poll(areInOrder).toBe(true);
   }
 
   /** The nets on Balances, whose totals row must be net 0. */

@@ -57,7 +57,7 @@ export function Screen({ title, subtitle, titleField, isHome, actions, footer, c
         {children}
       </Column>
       {!!footer && (
-        <View style={[styles.footer, { paddingBottom: Math.max(bottom, space.md) }]}>
+        <View style={[styles.footer, { paddingBottom: bottom + space.md }]}>
           <View style={[styles.column, styles.footerContent]}>{footer}</View>
         </View>
       )}

@@ -60,7 +60,7 @@ function Header() {
 
 function Footer(props: BottomSheetFooterProps) {
   const { footer, measureFooter } = use(PartsContext);
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, space.md);
+  const paddingBottom = useSafeAreaInsets().bottom + space.md;
   return (
     <BottomSheetFooter {...props}>
       <Row wrap onLayout={measureFooter} style={[useStyles().footer, { paddingBottom }]}>

@@ -73,8 +73,8 @@ export function TextField(props: TextFieldProps) {
           }}
           style={[styles.input, !suffix && styles.inset, style]}
           {...input}
-          // Android would select all again when the field grows, and the next digit would replace it.
-          selectTextOnFocus={!!input.selectTextOnFocus && !focused}
+          // Only what was there before: selecting later would let the next digit replace the rest.
+          selectTextOnFocus={!!input.selectTextOnFocus && !!input.value && !focused}
         />
         {typeof suffix === 'string' ? (
           <Text variant="detail" color="muted" style={[styles.inset, styles.unit]}>

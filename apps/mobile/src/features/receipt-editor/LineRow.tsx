@@ -1,4 +1,5 @@
 import {
+  formatMoney,
   formatQuantity,
   isPainted,
   lineName,
@@ -56,6 +57,10 @@ export const LineRow = memo(function LineRow(props: Props) {
   const who = listOf(assignees.map((person) => person.name)) || 'unassigned';
   const note = noteOn(props, assignees);
   const isTicked = !!brush && isPainted(line, brush);
+  const original =
+    foreign && line.originalMinor !== undefined
+      ? `, ${formatMoney(line.originalMinor, foreign, locale)}`
+      : '';
 
   return (
     <View
@@ -65,7 +70,6 @@ export const LineRow = memo(function LineRow(props: Props) {
       <Tappable
         role={brush ? 'checkbox' : 'button'}
         {...(brush && { 'aria-checked': isTicked })}
-        aria-label={[name, who, note].filter(Boolean).join(', ')}
         onPress={() => onPress(line, isSelected)}
         style={styles.main}
       >
@@ -87,20 +91,22 @@ export const LineRow = memo(function LineRow(props: Props) {
               </Text>
             )}
           </Column>
-          {assignees.length === 0 && <View style={styles.nobody} />}
-          {assignees.length > 2 && assignees.length === people.length ? (
-            <View style={styles.everyone}>
-              <Text variant="caption" color="onAccent">
-                All
-              </Text>
-            </View>
-          ) : (
-            assignees.length > 0 && <Avatars people={assignees} most={AVATARS_SHOWN} />
-          )}
+          <View role="img" aria-label={who}>
+            {assignees.length === 0 && <View style={styles.nobody} />}
+            {assignees.length > 2 && assignees.length === people.length ? (
+              <View style={styles.everyone}>
+                <Text variant="caption" color="onAccent">
+                  All
+                </Text>
+              </View>
+            ) : (
+              assignees.length > 0 && <Avatars people={assignees} most={AVATARS_SHOWN} />
+            )}
+          </View>
         </Row>
       </Tappable>
       <Tappable
-        aria-label={`Edit ${lineName(line)}, ${format(line.amountMinor)}`}
+        aria-label={`Edit ${lineName(line)}, ${format(line.amountMinor)}${original}`}
         onPress={() => onEdit(line)}
         style={styles.amount}
       >
