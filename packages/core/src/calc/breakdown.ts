@@ -29,16 +29,13 @@ function computeBreakdown(receipt: Receipt, people: readonly Person[]): Breakdow
   const ranks = ranksOf(people);
   const subtotalMinor = sumOf(receipt.lines, ({ amountMinor }) => amountMinor);
   const sums = sumLines(receipt.lines, ranks);
-  const bases = {
-    subtotalMinor,
-    people: Array.from(ranks.keys(), (personId, rank) => ({
-      personId,
-      weight: sums[rank] ?? 0,
-    })).filter((_, rank) => receipt.lines.length === 0 || sums[rank] !== undefined),
-  };
+  const bases = { subtotalMinor, people: [] as { personId: string; weight: Minor }[] };
   const owed = new Map<string, Minor>();
-  if (receipt.lines.length > 0)
-    for (const { personId, weight } of bases.people) owed.set(personId, weight);
+  ranks.forEach((rank, personId) => {
+    const weight = sums[rank];
+    if (weight !== undefined) owed.set(personId, weight);
+    if (weight !== undefined || receipt.lines.length === 0) bases.people.push({ personId, weight: weight ?? 0 });
+  });
   const adjustments = receipt.adjustments.map((one) => splitAdjustment(one, bases, ranks));
   const computedTotalMinor = subtotalMinor + sumOf(adjustments, ({ amountMinor }) => amountMinor);
   const printed = receipt.printedTotalMinor;

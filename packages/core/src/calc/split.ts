@@ -76,13 +76,18 @@ export function splitLine(line: Line, ranks: Ranks): Split {
 export function sumLines(lines: readonly Line[], ranks: Ranks): (Minor | undefined)[] {
   const sums = new Array<Minor | undefined>(ranks.size);
   for (const { amountMinor, splitMode, shares } of lines) {
-    if (shares.length === 0) continue;
-    const places = shares.map(({ personId }) => ranks.get(personId)!);
-    const portions =
-      splitMode === 'customAmount' ? shares : allocate(amountMinor, shares.map(weightOf), places);
-    places.forEach((place, at) => {
-      sums[place] = (sums[place] ?? 0) + (portions[at]!.amountMinor ?? 0);
-    });
+    const { length } = shares;
+    if (length === 0) continue;
+    const places = new Array<number>(length);
+    const weights = new Array<number>(length);
+    for (let at = 0; at < length; at++) {
+      places[at] = ranks.get(shares[at]!.personId)!;
+      weights[at] = weightOf(shares[at]!);
+    }
+    const portions = splitMode === 'customAmount' ? shares : allocate(amountMinor, weights, places);
+    for (let at = 0; at < length; at++) {
+      sums[places[at]!] = (sums[places[at]!] ?? 0) + (portions[at]!.amountMinor ?? 0);
+    }
   }
   return sums;
 }

@@ -21,22 +21,32 @@ export function allocate(
   let signedTotal = 0;
   for (const weight of weights) signedTotal += weight;
   const total = BigInt(Math.abs(signedTotal));
-  let unitsLeft = BigInt(Math.abs(amount));
-  const factor = signedTotal < 0 ? -unitsLeft : unitsLeft;
+  const factor = BigInt(Math.abs(amount) * Math.sign(signedTotal));
   const remainders = new Array<number>(length);
   const portions = new Array<Portion>(length);
 
+  let [amountMinor, remainder, carried, unitsLeft] = [0, 0, 0, 0];
   for (let at = 0; at < length; at++) {
-    const product = factor * BigInt(weights[at]!);
-    // BigInt division truncates, so a negative share is moved down first to get a true floor.
-    const floor = (product < 0n ? product - total + 1n : product) / total;
-    unitsLeft -= floor;
-    remainders[at] = Number(product - floor * total);
-    portions[at] = { amountMinor: negatedIf(amount < 0, Number(floor)), leftover: false };
+    // An equal split divides once.
+    if (at === 0 || weights[at] !== weights[at - 1]) {
+      const product = factor * BigInt(weights[at]!);
+      // BigInt division truncates, so a negative share is moved down first to get a true floor.
+      const floor = (weights[at]! * signedTotal < 0 ? product - total + 1n : product) / total;
+      remainder = Number(product - floor * total);
+      amountMinor = negatedIf(amount < 0, Number(floor));
+    }
+    remainders[at] = remainder;
+    portions[at] = { amountMinor, leftover: false };
+    // Each time that the remainders make a whole, the floors have left one more unit over.
+    carried += remainder;
+    if (carried >= Math.abs(signedTotal)) {
+      carried -= Math.abs(signedTotal);
+      unitsLeft++;
+    }
   }
 
   // Picking beats sorting here: a line has few people and fewer units left.
-  for (let left = Number(unitsLeft); left > 0; left--) {
+  for (; unitsLeft > 0; unitsLeft--) {
     let next = 0;
     for (let at = 1; at < length; at++) {
       const lead = remainders[at]! - remainders[next]!;
