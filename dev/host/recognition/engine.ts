@@ -1,4 +1,4 @@
-import type { Crop, Engine, Steps } from '@tallyslip/ocr';
+import type { Crop, Engine } from '@tallyslip/ocr';
 import { preparedWeights } from '@tallyslip/ocr/weights';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 import { countPages, pagePixels } from './pages';
@@ -8,11 +8,17 @@ import type { Pixels, Scaling } from './tensors';
 async function loadNetwork(weights: Uint8Array, scaling: Scaling, threads: number) {
   const session = await InferenceSession.create(weights, {
     intraOpNumThreads: threads,
+    // It plans memory for each input size, and no two runs here have the same.
+    enableMemPattern: false,
     // On the newest Arm chips, these kernels keep memory for every input that they see.
     extra: { mlas: { disable_kleidiai: '1' } },
   });
-  return async (page: Pixels, crop: Crop) => {
-    const x = new Tensor(cropTensor(page, crop, scaling), [1, 3, crop.height, crop.width]);
+  return async (page: Pixels, crops: readonly Crop[]) => {
+    const { width, height } = crops[0]!;
+    const length = 3 * width * height;
+    const planes = new Float32Array(crops.length * length);
+    crops.forEach((crop, at) => planes.set(cropTensor(page, crop, scaling), at * length));
+    const x = new Tensor(planes, [crops.length, 3, height, width]);
     const { data, dims } = Object.values(await session.run({ x }))[0]!;
     return { probabilities: data as Float32Array, dims };
   };
@@ -40,15 +46,11 @@ export async function loadEngine(threads: number): Promise<Engine> {
       return { id: lastId, width: pixels.width, height: pixels.height };
     },
     async detect(pageId, crop) {
-      return byteMap((await detection(pixelsOf(pageId), crop)).probabilities);
+      return byteMap((await detection(pixelsOf(pageId), [crop])).probabilities);
     },
     async recognize(pageId, crops) {
-      const steps: Steps[] = [];
-      for (const crop of crops) {
-        const { probabilities, dims } = await recognition(pixelsOf(pageId), crop);
-        steps.push(bestClasses(probabilities, dims[2]!));
-      }
-      return steps;
+      const { probabilities, dims } = await recognition(pixelsOf(pageId), crops);
+      return bestClasses(probabilities, dims[2]!);
     },
     async closePage(pageId) {
       pages.delete(pageId);

@@ -19,45 +19,48 @@ export const DETECTION: Scaling = { mean: [0.485, 0.456, 0.406], deviation: [0.2
 export const RECOGNITION: Scaling = { mean: [0.5, 0.5, 0.5], deviation: [0.5, 0.5, 0.5] };
 
 const samplesAlong = (x: number, y: number) => Math.max(1, Math.ceil(Math.hypot(x, y) / 2));
-const mix = (from: number, to: number, share: number) => from + (to - from) * share;
-
-/** Adds to `sum` the page's colour at a point, mixed from the four pixels around it. */
-function addSample(sum: Float64Array, { data, width, height }: Pixels, atX: number, atY: number) {
-  const x = Math.min(width - 1, Math.max(0, atX - 0.5));
-  const y = Math.min(height - 1, Math.max(0, atY - 0.5));
-  const left = x | 0;
-  const top = y | 0;
-  const right = x > left ? 3 : 0;
-  const below = y > top ? 3 * width : 0;
-  for (let channel = 0, at = 3 * (top * width + left); channel < 3; channel++, at++) {
-    const upper = mix(data[at]!, data[at + right]!, x - left);
-    const lower = mix(data[at + below]!, data[at + below + right]!, x - left);
-    sum[channel]! += mix(upper, lower, y - top);
-  }
-}
 
 /** The crop as a network takes it: a blue, a green and a red plane. */
 export function cropTensor(page: Pixels, crop: Crop, { mean, deviation }: Scaling): Float32Array {
   const { x, y, acrossX, acrossY, downX, downY, width, height } = crop;
+  const { data } = page;
+  const [lastX, lastY, stride] = [page.width - 1, page.height - 1, 3 * page.width];
   const columns = samplesAlong(acrossX, acrossY);
   const rows = samplesAlong(downX, downY);
-  const white = 255 * columns * rows;
-  const tensor = new Float32Array(3 * width * height);
-  const sum = new Float64Array(3);
+  const area = width * height;
+  const tensor = new Float32Array(3 * area);
 
-  for (let top = 0; top < height; top++) {
-    for (let left = 0; left < width; left++) {
-      for (let v = top + 0.5 / rows; v < top + 1; v += 1 / rows) {
-        for (let u = left + 0.5 / columns; u < left + 1; u += 1 / columns) {
-          addSample(sum, page, x + u * acrossX + v * downX, y + u * acrossY + v * downY);
+  for (let row = 0; row < height * rows; row++) {
+    const v = (row + 0.5) / rows;
+    const start = Math.floor(row / rows) * width;
+    for (let column = 0; column < columns; column++) {
+      const u = (column + 0.5) / columns;
+      let atX = x + u * acrossX + v * downX - 0.5;
+      let atY = y + u * acrossY + v * downY - 0.5;
+      for (let to = start; to < start + width; to++, atX += acrossX, atY += acrossY) {
+        // Each sample is mixed from the four pixels around it.
+        const pageX = atX < 0 ? 0 : atX > lastX ? lastX : atX;
+        const pageY = atY < 0 ? 0 : atY > lastY ? lastY : atY;
+        const ofRight = pageX - (pageX | 0);
+        const ofBelow = pageY - (pageY | 0);
+        const right = ofRight > 0 ? 3 : 0;
+        const below = ofBelow > 0 ? stride : 0;
+        let at = (pageY | 0) * stride + 3 * (pageX | 0);
+        for (let plane = 2; plane >= 0; plane--, at++) {
+          const upper = data[at]! + (data[at + right]! - data[at]!) * ofRight;
+          const lower =
+            data[at + below]! + (data[at + below + right]! - data[at + below]!) * ofRight;
+          tensor[plane * area + to]! += upper + (lower - upper) * ofBelow;
         }
       }
-      for (let plane = 0; plane < 3; plane++) {
-        tensor[(plane * height + top) * width + left] =
-          (sum[2 - plane]! / white - mean[plane]!) / deviation[plane]!;
-        sum[2 - plane] = 0;
-      }
     }
+  }
+
+  for (let plane = 0; plane < 3; plane++) {
+    const scale = 1 / (255 * columns * rows * deviation[plane]!);
+    const shift = mean[plane]! / deviation[plane]!;
+    for (let at = plane * area; at < (plane + 1) * area; at++)
+      tensor[at] = tensor[at]! * scale - shift;
   }
   return tensor;
 }

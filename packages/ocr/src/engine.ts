@@ -24,7 +24,7 @@ export interface Crop {
   height: number;
 }
 
-/** What the recognition network says of one crop. Each list has an entry for each CTC step. */
+/** What the recognition network says. Each list has an entry for each CTC step. */
 export interface Steps {
   /** The likeliest class, the lowest on a tie. */
   classes: readonly number[];
@@ -47,7 +47,7 @@ export interface Engine {
    * The crop's sides are multiples of 32.
    */
   detect(pageId: number, crop: Crop): Promise<Uint8Array>;
-  /** Each crop is run alone, at its own size. */
-  recognize(pageId: number, crops: readonly Crop[]): Promise<Steps[]>;
+  /** The crops are of one size, and run as one batch. Their steps follow one another. */
+  recognize(pageId: number, crops: readonly Crop[]): Promise<Steps>;
   closePage(pageId: number): Promise<void>;
 }

@@ -2,7 +2,10 @@ import { cropOf, type Box } from './box';
 import type { Crop } from './engine';
 
 /** A way to cut a box out for the recognition network, whose time goes in step with the area. */
-export type Look = (box: Box) => Crop;
+export interface Look {
+  stepsFor(box: Box): number;
+  crop(box: Box, steps: number): Crop;
+}
 
 /** A page's usual print. */
 export interface Print {
@@ -23,13 +26,15 @@ const SPARE_CHARACTERS = 1.5;
 const MOST_DENSITY = 4;
 
 function lookAt(print: Print, height: number, stepsPerCharacter: number): Look {
-  return (box) => {
-    // A till prints its total twice as high, but often no wider.
-    const tallness = Math.max(1, box.height / print.boxHeight);
-    const density = Math.min(MOST_DENSITY, print.density * tallness);
-    const characters = (density * box.width) / box.height + SPARE_CHARACTERS;
-    const steps = Math.min(MOST_STEPS, Math.ceil(stepsPerCharacter * characters));
-    return cropOf(box, { width: STEP_WIDTH * steps, height });
+  return {
+    stepsFor(box) {
+      // A till prints its total twice as high, but often no wider.
+      const tallness = Math.max(1, box.height / print.boxHeight);
+      const density = Math.min(MOST_DENSITY, print.density * tallness);
+      const characters = (density * box.width) / box.height + SPARE_CHARACTERS;
+      return Math.min(MOST_STEPS, Math.ceil(stepsPerCharacter * characters));
+    },
+    crop: (box, steps) => cropOf(box, { width: STEP_WIDTH * steps, height }),
   };
 }
 

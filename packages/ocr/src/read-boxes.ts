@@ -1,4 +1,5 @@
 import { sumOf } from '@tallyslip/core';
+import { batchesOf } from './batches';
 import { upsideDown, type Box } from './box';
 import type { Text } from './decode';
 import { carefulLook, quickLook, UNMEASURED_PRINT, type Look, type Print } from './looks';
@@ -12,7 +13,6 @@ export interface ReadBox extends Text {
 
 export type Progress = (fraction: number) => void;
 
-const BATCH = 6;
 const SAMPLES = 3;
 const SURELY_UPRIGHT = 0.85;
 const SURE_FIGURE = 0.9;
@@ -21,22 +21,18 @@ const SURE_WORDS = 0.82;
 const FIGURE = /^.{0,7}\d.{0,3}$|\d[.,/-] ?\d/;
 const LEAST_DENSITY = 1.4;
 
-async function read(sheet: Sheet, boxes: readonly Box[], look: Look) {
-  const texts = boxes.length > 0 ? await sheet.read(boxes.map(look)) : [];
-  return boxes.map((box, index): ReadBox => ({ box, ...texts[index]! }));
-}
-
-async function inBatches(
-  boxes: readonly Box[],
-  onProgress: Progress,
-  readBatch: (batch: Box[]) => Promise<ReadBox[]>,
-) {
-  const done: ReadBox[] = [];
-  while (done.length < boxes.length) {
-    done.push(...(await readBatch(boxes.slice(done.length, done.length + BATCH))));
-    onProgress(done.length / boxes.length);
+/** Keeps the boxes' order. */
+async function read(sheet: Sheet, boxes: readonly Box[], look: Look, onProgress?: Progress) {
+  const texts = new Map<Box, Text>();
+  const whole = sumOf(boxes, look.stepsFor);
+  let done = 0;
+  for (const { items, steps } of batchesOf(boxes, look.stepsFor)) {
+    const batch = await sheet.read(items.map((box) => look.crop(box, steps)));
+    items.forEach((box, at) => texts.set(box, batch[at]!));
+    done += sumOf(items, look.stepsFor);
+    onProgress?.(done / whole);
   }
-  return done;
+  return boxes.map((box): ReadBox => ({ box, ...texts.get(box)! }));
 }
 
 const confidenceOf = (texts: readonly Text[]) =>
@@ -83,12 +79,10 @@ export async function readBoxes(sheet: Sheet, boxes: readonly Box[], onProgress:
   const { samples, isUpsideDown, density } = await readSamples(sheet, sorted.slice(0, SAMPLES));
   const rest = sorted.slice(SAMPLES).map((box) => (isUpsideDown ? upsideDown(box) : box));
   const print = { density, boxHeight: textHeightOf(boxes) ?? Infinity };
-  const texts = await inBatches(rest, onProgress, async (batch) =>
-    checked(sheet, await read(sheet, batch, quickLook(print)), print),
-  );
-  return [...(await checked(sheet, samples, print)), ...texts];
+  const texts = await read(sheet, rest, quickLook(print), onProgress);
+  return checked(sheet, [...samples, ...texts], print);
 }
 
 /** The second look: reads each box again, larger, and keeps their order. */
 export const rereadBoxes = (sheet: Sheet, boxes: readonly Box[], onProgress: Progress) =>
-  inBatches(boxes, onProgress, (batch) => read(sheet, batch, carefulLook(UNMEASURED_PRINT)));
+  read(sheet, boxes, carefulLook(UNMEASURED_PRINT), onProgress);

@@ -13,9 +13,11 @@ function stripedEngine(pageCount: number) {
     },
     detect: async (_, { width, height }) =>
       new Uint8Array(width * height).map((_, at) => ((at / width) % 40 < 10 ? 255 : 0)),
-    recognize: vi.fn(async (page, crops) =>
-      crops.map(() => ({ classes: [page], scores: [1], spaces: [0] })),
-    ),
+    recognize: vi.fn(async (page, crops) => ({
+      classes: crops.map(() => page),
+      scores: crops.map(() => 1),
+      spaces: crops.map(() => 0),
+    })),
     closePage: async (page) => void open.delete(page),
   };
   return { engine, open, ...createRecognizer(engine) };

@@ -7,6 +7,7 @@ export interface Sheet {
   width: number;
   height: number;
   detect(crop: Crop): Promise<Uint8Array>;
+  /** The crops must be of one size. */
   read(crops: readonly Crop[]): Promise<Text[]>;
 }
 
@@ -35,8 +36,17 @@ export async function withSheet<T>(
       height,
       detect: (crop) => unlessCancelled(() => engine.detect(id, crop)),
       async read(crops) {
-        const results = await unlessCancelled(() => engine.recognize(id, crops));
-        return results.map((steps) => decode(steps, characters));
+        const { classes, scores, spaces } = await unlessCancelled(() =>
+          engine.recognize(id, crops),
+        );
+        const length = classes.length / crops.length;
+        return crops.map((_, at) => {
+          const own = (all: readonly number[]) => all.slice(at * length, (at + 1) * length);
+          return decode(
+            { classes: own(classes), scores: own(scores), spaces: own(spaces) },
+            characters,
+          );
+        });
       },
     });
   } finally {
