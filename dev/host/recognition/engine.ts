@@ -1,7 +1,8 @@
 import type { Crop, Engine } from '@tallyslip/ocr';
 import { preparedWeights } from '@tallyslip/ocr/weights';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
-import { countPages, pagePixels } from './pages';
+import { pagePixels } from './pages';
+import { withSource } from './source';
 import { bestClasses, byteMap, cropTensor, DETECTION, RECOGNITION } from './tensors';
 import type { Pixels, Scaling } from './tensors';
 
@@ -39,7 +40,7 @@ export async function loadEngine(threads: number): Promise<Engine> {
 
   return {
     alphabet: async () => new TextDecoder().decode(await preparedWeights('alphabet')),
-    countPages,
+    countPages: (path) => withSource(path, async ({ pageCount }) => pageCount),
     async openPage(path, page, maxPixels) {
       const pixels = await pagePixels(path, page, maxPixels);
       pages.set(++lastId, pixels);

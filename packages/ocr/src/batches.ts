@@ -26,6 +26,6 @@ export function batchesOf<T>(items: readonly T[], stepsOf: (item: T) => number):
   }
   return groups.map((group) => ({
     items: group,
-    steps: Math.ceil(sumOf(group, stepsOf) / group.length),
+    steps: Math.round(sumOf(group, stepsOf) / group.length),
   }));
 }

@@ -3,7 +3,7 @@ import { detectIn } from './detect';
 import type { Sheet } from './sheet';
 import { isLong, mainAngle, textHeightOf } from './text-boxes';
 
-const SURVEY_PIXELS = 300_000;
+const SURVEY_PIXELS = 230_000;
 /** However long a receipt is, it is surveyed at least this wide. */
 const SURVEY_WIDTH = 384;
 /** For a receipt so far away that the survey made little of it. */

@@ -21,22 +21,33 @@ const STEP_WIDTH = 8;
 const MOST_STEPS = 400;
 /** With fewer, there is no room for the blank that keeps "00" from reading as "0". */
 const STEPS_PER_CHARACTER = 1.9;
+/** A long box is mostly prose, whose spaces and narrow letters need less. */
+const PROSE_STEPS_PER_CHARACTER = 1.56;
+const PROSE_CHARACTERS = 24;
 const ROOMY_STEPS_PER_CHARACTER = 2.7;
 const SPARE_CHARACTERS = 1.5;
 const MOST_DENSITY = 4;
 
-function lookAt(print: Print, height: number, stepsPerCharacter: number): Look {
+function lookAt(
+  print: Print,
+  height: number,
+  stepsPerCharacter: (characters: number) => number,
+): Look {
   return {
     stepsFor(box) {
       // A till prints its total twice as high, but often no wider.
       const tallness = Math.max(1, box.height / print.boxHeight);
       const density = Math.min(MOST_DENSITY, print.density * tallness);
       const characters = (density * box.width) / box.height + SPARE_CHARACTERS;
-      return Math.min(MOST_STEPS, Math.ceil(stepsPerCharacter * characters));
+      return Math.min(MOST_STEPS, Math.ceil(stepsPerCharacter(characters) * characters));
     },
     crop: (box, steps) => cropOf(box, { width: STEP_WIDTH * steps, height }),
   };
 }
 
-export const quickLook = (print: Print): Look => lookAt(print, 32, STEPS_PER_CHARACTER);
-export const carefulLook = (print: Print): Look => lookAt(print, 48, ROOMY_STEPS_PER_CHARACTER);
+export const quickLook = (print: Print): Look =>
+  lookAt(print, 32, (characters) =>
+    characters > PROSE_CHARACTERS ? PROSE_STEPS_PER_CHARACTER : STEPS_PER_CHARACTER,
+  );
+export const carefulLook = (print: Print): Look =>
+  lookAt(print, 48, () => ROOMY_STEPS_PER_CHARACTER);

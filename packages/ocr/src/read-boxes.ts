@@ -15,10 +15,16 @@ export type Progress = (fraction: number) => void;
 
 const SAMPLES = 3;
 const SURELY_UPRIGHT = 0.85;
-const SURE_FIGURE = 0.9;
-const SURE_WORDS = 0.82;
+/** Lenient, since the receipt's own sums catch a misread figure and ask for it again. */
+const SURE_FIGURE = 0.8;
+const SURE_WORDS = 0.7;
+/** As long as a name. Rules of dashes and the small print are not worth reading twice. */
+const NAME = /^(?=.*\p{L}).{3,23}$/u;
 /** What could be part of an amount or a date. */
 const FIGURE = /^.{0,7}\d.{0,3}$|\d[.,/-] ?\d/;
+/** "5:59" or "5 59", where the mark was more likely a point. */
+const NEARLY_A_PRICE = /^\D?\d{1,3}[^\d.,]\d\d$/;
+const SURE_ODD_MARK = 0.92;
 const LEAST_DENSITY = 1.4;
 
 /** Keeps the boxes' order. */
@@ -54,8 +60,10 @@ async function readSamples(sheet: Sheet, boxes: readonly Box[]) {
   return { samples, isUpsideDown, density: Math.max(LEAST_DENSITY, density ?? 0) };
 }
 
-const isDoubtful = ({ text, confidence }: Text) =>
-  FIGURE.test(text) ? confidence < SURE_FIGURE : confidence < SURE_WORDS && text.length > 2;
+function isDoubtful({ text, confidence }: Text): boolean {
+  if (NEARLY_A_PRICE.test(text)) return confidence < SURE_ODD_MARK;
+  return FIGURE.test(text) ? confidence < SURE_FIGURE : confidence < SURE_WORDS && NAME.test(text);
+}
 
 /** Reads what is in doubt again, carefully, and keeps the surer reading. */
 async function checked(sheet: Sheet, texts: readonly ReadBox[], print: Print) {
