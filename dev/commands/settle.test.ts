@@ -20,12 +20,12 @@ const FIGURES = JSON.stringify({
   calcVersion: 1,
 });
 
-function settle(files: Record<string, string>) {
+function settle(files: Record<string, string>, ...options: string[]) {
   const folder = mkdtempSync(join(tmpdir(), 'tallyslip-settle-'));
   onTestFinished(() => rmSync(folder, { recursive: true }));
   for (const [name, text] of Object.entries(files)) writeFileSync(join(folder, name), text);
   const paths = Object.keys(files).map((name) => join(folder, name));
-  const command = ['--import', 'tsx', 'dev/commands/settle.ts', ...paths];
+  const command = ['--import', 'tsx', 'dev/commands/settle.ts', ...options, ...paths];
   return spawnSync(process.execPath, command, { encoding: 'utf8' });
 }
 
@@ -42,4 +42,9 @@ it('names the file and line of a bad pack, settles the rest, and fails', () => {
   const result = settle({ 'many.jsonl': [pack, pack.slice(0, 99), pack].join('\n') });
   expect(result).toMatchObject({ status: 1, stdout: `${FIGURES}\n`.repeat(2) });
   expect(result.stderr).toContain('many.jsonl, line 2: This file is cut off');
+});
+
+it('takes --locale as the other commands do', () => {
+  const result = settle({ 'one.json': writeBackupPack(draft) }, '--locale', 'de-DE');
+  expect(result).toMatchObject({ status: 0, stdout: `${FIGURES}\n` });
 });

@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
-import { settle } from '@tallyslip/core';
+import { parseArgs } from 'node:util';
+import { ensure, settle } from '@tallyslip/core';
 import { readPackAsDraft } from '@tallyslip/core/pack';
-import { givenPath } from './options';
+import { givenPath, LOCALE_OPTION } from './options';
 
 /** Reports a failure and goes on, so that one bad pack does not hide the others. */
 function reporting(place: string, work: () => void) {
@@ -26,9 +27,9 @@ function settleFile(file: string) {
   });
 }
 
-const files = process.argv.slice(2);
-if (files.length === 0) {
-  console.error('Usage: npm run -s settle -- FILE...');
-  process.exitCode = 2;
-}
-for (const file of files) reporting(file, () => settleFile(file));
+reporting('settle', () => {
+  // The locale is taken as the other commands take it, though minor units read alike in all.
+  const { positionals: files } = parseArgs({ options: LOCALE_OPTION, allowPositionals: true });
+  ensure(files.length > 0, 'Usage: npm run -s settle -- FILE...');
+  for (const file of files) reporting(file, () => settleFile(file));
+});
