@@ -1,5 +1,5 @@
 import { ensure } from '../errors';
-import { nameOf, receiptName, receiptNumber } from '../model/labels';
+import { nameOf, numberedName } from '../model/labels';
 import { nextSortOrder } from '../model/order';
 import { listOf, validName } from '../model/text';
 import type { Ledger, Person, Receipt } from '../model/types';
@@ -46,7 +46,7 @@ const RECEIPTS_NAMED = 10;
 /** Why a person cannot be removed, or null if they can. */
 function removalRefusal({ people, receipts }: Ledger, personId: string): string | null {
   const holding = receipts.flatMap((receipt, index) =>
-    mentions(receipt, personId) ? [`${receiptNumber(index)} ${receiptName(receipt)}`] : [],
+    mentions(receipt, personId) ? [numberedName(receipt, index)] : [],
   );
   if (holding.length === 0) return null;
   const more = holding.splice(RECEIPTS_NAMED).length;

@@ -1,6 +1,6 @@
 import { breakdownOf } from '../calc/breakdown';
 import { settle } from '../calc/settle';
-import { receiptName, receiptNumber } from '../model/labels';
+import { numberedName } from '../model/labels';
 import type { Ledger, Person, Receipt } from '../model/types';
 import { sumOf } from '../money/sum';
 
@@ -15,7 +15,7 @@ export function finalizeBlockers(ledger: Ledger): Blocker[] {
   if (receipts.length === 0) blockers.push({ kind: 'receipts', message: 'Add a receipt' });
   receipts.forEach((receipt, index) => {
     if (receipt.reviewState === 'reviewed') return;
-    const message = `Review ${receiptNumber(index)} ${receiptName(receipt)}`;
+    const message = `Review ${numberedName(receipt, index)}`;
     blockers.push({ kind: 'unreviewed', receipt, message });
   });
   if (sumOf(settle(ledger).balances, ({ netMinor }) => netMinor) !== 0) {

@@ -45,7 +45,7 @@ export function BalancesTab({ ledger }: { ledger: Ledger }) {
           {uncounted.map((receipt) => (
             <ListRow
               key={receipt.id}
-              label={numberedName(receipt, ledger.receipts)}
+              label={numberedName(receipt, ledger.receipts.indexOf(receipt))}
               detail={nextStepFor(receipt, ledger, locale)}
               onPress={() => router.navigate(receiptHref({ settlementId, receiptId: receipt.id }))}
             />

@@ -4,6 +4,7 @@ import {
   repaymentOf,
   shareReason,
   statementOf,
+  transferRoute,
   type Ledger,
 } from '@tallyslip/core';
 import { useState } from 'react';
@@ -13,7 +14,6 @@ import { Column, Row } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/state/hooks';
 import { space } from '@/theme';
-import { transferRoute } from './transfer-route';
 
 const RECEIPTS_AT_A_TIME = 10;
 

@@ -7,6 +7,7 @@ import {
   removeReceipt,
   repaymentOf,
   settle,
+  transferRoute,
   type Transfer,
 } from '@tallyslip/core';
 import { useLocalSearchParams } from 'expo-router';
@@ -20,7 +21,6 @@ import { FieldError, NumberField } from '@/components/TextField';
 import { useEntryForm } from '@/components/use-entry-form';
 import { useSaveAndClose } from '@/features/settlements/use-save-and-close';
 import { useLedger, useServices } from '@/state/hooks';
-import { transferRoute } from './transfer-route';
 
 const EXPLANATION =
   'Money that one person has already given another. It changes the balances, but not the total spent.';

@@ -1,11 +1,10 @@
-import { countOf, type Ledger, type Transfer } from '@tallyslip/core';
+import { countOf, transferRoute, type Ledger, type Transfer } from '@tallyslip/core';
 import { StyleSheet, View } from 'react-native';
 import { HeroCard } from '@/components/Card';
 import { Row } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/state/hooks';
 import { space, themedStyles } from '@/theme';
-import { transferRoute } from './transfer-route';
 
 export function TransferPlan({
   ledger,

@@ -1,9 +1,10 @@
-import { receiptName, receiptNumber } from '@tallyslip/core';
+import { numberedName } from '@tallyslip/core';
 import { useState, type ReactElement } from 'react';
 import { Avatar } from '@/components/Avatar';
 import { TextButton } from '@/components/Button';
 import { CheckRow, ListRow } from '@/components/rows';
 import { Section } from '@/components/Section';
+import { withChoice } from '@/components/selection';
 import { Text } from '@/components/Text';
 import { useLedger } from '@/state/hooks';
 
@@ -39,13 +40,12 @@ interface SourceProps {
 export function SourceChoices({ withheldIds, onChange }: SourceProps) {
   const rows = useLedger().receipts.flatMap((receipt, index) => {
     if (!receipt.sourcePath) return [];
-    const others = withheldIds.filter((id) => id !== receipt.id);
     return (
       <CheckRow
         key={receipt.id}
-        label={`${receiptNumber(index)} ${receiptName(receipt)}`}
+        label={numberedName(receipt, index)}
         value={!withheldIds.includes(receipt.id)}
-        onChange={(isShown) => onChange(isShown ? others : [...others, receipt.id])}
+        onChange={(isShown) => onChange(withChoice(withheldIds, receipt.id, !isShown))}
       />
     );
   });

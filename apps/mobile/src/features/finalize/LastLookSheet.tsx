@@ -61,8 +61,8 @@ export function LastLookSheet() {
             <ListRow
               key={copy.id}
               leading={<Icon name="copy" color="warning" />}
-              label={numberedName(copy, ledger.receipts)}
-              detail={`Looks the same as ${numberedName(original, ledger.receipts)}`}
+              label={numberedName(copy, ledger.receipts.indexOf(copy))}
+              detail={`Looks the same as ${numberedName(original, ledger.receipts.indexOf(original))}`}
               onPress={() => router.replace(receiptHref({ settlementId, receiptId: copy.id }))}
             />
           ))}

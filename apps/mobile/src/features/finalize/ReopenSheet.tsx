@@ -1,4 +1,4 @@
-import { reopen, type Transfer } from '@tallyslip/core';
+import { reopen, transferRoute, type Transfer } from '@tallyslip/core';
 import { useState } from 'react';
 import { Button } from '@/components/Button';
 import { useClose } from '@/components/leaving';
@@ -7,7 +7,6 @@ import { Section } from '@/components/Section';
 import { withChoice } from '@/components/selection';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { transferRoute } from '@/features/balances/transfer-route';
 import { useSaveAndClose } from '@/features/settlements/use-save-and-close';
 import { useFormat, useLedger } from '@/state/hooks';
 

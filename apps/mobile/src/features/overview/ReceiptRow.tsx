@@ -9,6 +9,7 @@ import {
   receiptName,
   receiptNumber,
   repaymentOf,
+  transferRoute,
   workingCurrency,
   type Ledger,
   type Receipt,
@@ -19,7 +20,6 @@ import { Column, Row } from '@/components/layout';
 import { Badge } from '@/components/Notice';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
-import { transferRoute } from '@/features/balances/transfer-route';
 import { receiptHref, settlementHref } from '@/routes';
 import { useServices } from '@/state/hooks';
 import { radius, space, themedStyles } from '@/theme';

@@ -61,7 +61,7 @@ export function JoinSheet() {
         {joinable.map(({ receipt, lines }) => (
           <CheckRow
             key={receipt.id}
-            label={numberedName(receipt, ledger.receipts)}
+            label={numberedName(receipt, ledger.receipts.indexOf(receipt))}
             detail={`${receipt.date ? formatDay(receipt.date, locale) : 'No date'} · ${countOf(lines.length, 'line')} shared by ${lines[0]?.shares.length} · ${format(sumOf(lines, (line) => line.amountMinor))}`}
             value={chosen.includes(receipt.id)}
             onChange={(ticked) => setChosen(withChoice(chosen, receipt.id, ticked))}

@@ -91,7 +91,7 @@ export function ReceiptNotices({ scope }: Scoped) {
         <Notice
           tone="warning"
           icon="copy"
-          message={`This looks the same as ${numberedName(twin, ledger.receipts)}. Was it added twice?`}
+          message={`This looks the same as ${numberedName(twin, ledger.receipts.indexOf(twin))}. Was it added twice?`}
         >
           <TextButton label="Delete this one" color="danger" onPress={askToDelete} />
         </Notice>
