@@ -1,6 +1,7 @@
 export * from './errors';
 export * from './model/corners';
 export * from './model/dates';
+export * from './model/facts';
 export * from './model/labels';
 export * from './model/limits';
 export * from './model/order';

@@ -1,7 +1,8 @@
 import { breakdownOf, type Breakdown } from '../calc/breakdown';
 import type { FormatAmount } from '../calc/problems';
 import { attempt } from '../errors';
-import { lineName, needsCheck } from '../model/labels';
+import { needsCheck } from '../model/facts';
+import { lineName } from '../model/labels';
 import type { AdjustmentKind, Ledger, Minor, Receipt } from '../model/types';
 import { removeAdjustment, saveAdjustment } from './adjustments';
 import { derive } from './derive';

@@ -1,6 +1,7 @@
 import { breakdownOf } from '../calc/breakdown';
 import { byRank, ranksOf, reduces, unallocated, type Ranks } from '../calc/split';
 import { ensure } from '../errors';
+import { isReturnSlip } from '../model/facts';
 import { adjustmentName } from '../model/labels';
 import type {
   Adjustment,
@@ -130,7 +131,7 @@ export const convertReceipt =
     const original = isConverted(receipt)
       ? { ...receipt, foreign: { ...receipt.foreign } }
       : keepOriginals(receipt, receipt.foreign, people);
-    const total = negatedIf((receipt.printedTotalMinor ?? 0) < 0, chargedMinor);
+    const total = negatedIf(isReturnSlip(receipt), chargedMinor);
     const amounts = allocate(total, originalsOf(original)).map(({ amountMinor }) => amountMinor);
     return withAmounts(original, amounts, people);
   };

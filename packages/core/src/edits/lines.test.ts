@@ -8,7 +8,7 @@ import {
   weightedLine,
   withFirstReceipt,
 } from '../../../../test/support/ledgers';
-import { needsCheck } from '../model/labels';
+import { needsCheck } from '../model/facts';
 import { assignRest, moveLine, paintLine, removeLine, saveLine } from './lines';
 
 const ALL = ['ana', 'ben', 'cy'];

@@ -33,9 +33,6 @@ const inPlace = (name: string) =>
 export const transferRoute = (people: readonly Person[], { fromId, toId }: Transfer): string =>
   `${inPlace(nameOf(people, fromId))} → ${inPlace(nameOf(people, toId))}`;
 
-export const needsCheck = ({ doubtful, ocrConfidence }: Line): boolean =>
-  doubtful === true || (ocrConfidence ?? 1) < 0.5;
-
 /** "R2 Corner Café". */
 export const numberedName = (receipt: Receipt, index: number): string =>
   `${receiptNumber(index)} ${receiptName(receipt)}`;

@@ -2,6 +2,7 @@ import { breakdownOf } from '../calc/breakdown';
 import { adjustmentEffect, reduces } from '../calc/split';
 import { ensure } from '../errors';
 import { isDay } from '../model/dates';
+import { basisPointsOf } from '../model/facts';
 import { LIMITS } from '../model/limits';
 import { limitedText } from '../model/text';
 import type { Adjustment, Line, Minor, Person, Receipt } from '../model/types';
@@ -46,10 +47,10 @@ function checkLine(line: Line, known: Ids) {
 }
 
 function checkAdjustment(adjustment: Adjustment, subtotal: Minor, known: Ids) {
-  const { label = '', inputType, value, customShares = [], onlyLines } = adjustment;
+  const { label = '', value, customShares = [] } = adjustment;
   limitedText(label, 'A label', LIMITS.descriptionLength);
   checkPeople(customShares, known);
-  const basisPoints = inputType === 'percent' ? value : (onlyLines?.basisPoints ?? 0);
+  const basisPoints = basisPointsOf(adjustment) ?? 0;
   for (const amount of [value, basisPoints, ...customShares.map((share) => share.amountMinor)]) {
     checkAmount(amount);
     ensure(amount >= 0, 'Enter an adjustment without a sign. Discounts and refunds subtract.');

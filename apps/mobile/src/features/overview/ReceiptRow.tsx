@@ -4,6 +4,7 @@ import {
   formatAmount,
   formatDay,
   formatMoney,
+  isReturnSlip,
   listOf,
   nameOf,
   receiptName,
@@ -30,7 +31,7 @@ function whoPaid({ people }: Ledger, receipt: Receipt): string {
   const names = receipt.payments.map(({ personId }) => nameOf(people, personId));
   if (names.length === 0)
     return receipt.printedTotalMinor === 0 ? 'Nothing to pay' : 'No payer yet';
-  return `${names.length > 2 ? countOf(names.length, 'person', 'people') : listOf(names)} ${(receipt.printedTotalMinor ?? 0) < 0 ? 'got it back' : 'paid'}`;
+  return `${names.length > 2 ? countOf(names.length, 'person', 'people') : listOf(names)} ${isReturnSlip(receipt) ? 'got it back' : 'paid'}`;
 }
 
 export function ReceiptRow({ ledger, receipt }: { ledger: Ledger; receipt: Receipt }) {

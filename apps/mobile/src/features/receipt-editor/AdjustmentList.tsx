@@ -1,8 +1,10 @@
 import {
   ADJUSTMENT_KINDS,
   adjustmentName,
+  basisPointsOf,
   countOf,
   formatBasisPoints,
+  isConverted,
   KIND_NAMES,
   negatedIf,
   reduces,
@@ -20,8 +22,9 @@ import type { Scoped } from './receipt-scope';
 
 const ALLOCATION_WORDS = { proportional: 'Proportional', equal: 'Equal', custom: 'Custom' };
 
-function describe({ inputType, value, allocation, onlyLines }: Adjustment, locale: Locale): string {
-  const basisPoints = inputType === 'percent' ? value : onlyLines?.basisPoints;
+function describe(adjustment: Adjustment, locale: Locale): string {
+  const { allocation, onlyLines } = adjustment;
+  const basisPoints = basisPointsOf(adjustment);
   const spread = onlyLines
     ? `Only ${countOf(onlyLines.lineIds.length, 'line')}`
     : ALLOCATION_WORDS[allocation];
@@ -34,7 +37,7 @@ function describe({ inputType, value, allocation, onlyLines }: Adjustment, local
 export function AdjustmentList({ scope }: Scoped) {
   const { ledger, receipt, breakdown, readOnly, locale, format, open } = scope;
   const { lines, adjustments, foreign } = receipt;
-  const canAdd = !readOnly && foreign?.totalMinor === undefined;
+  const canAdd = !readOnly && !isConverted(receipt);
   return (
     <>
       {lines.length === 0 && (

@@ -1,4 +1,11 @@
-import { assignRest, countOf, nameOf, setSolePayer, type Receipt } from '@tallyslip/core';
+import {
+  assignRest,
+  countOf,
+  isReturnSlip,
+  nameOf,
+  setSolePayer,
+  type Receipt,
+} from '@tallyslip/core';
 import { router } from 'expo-router';
 import { TextButton } from '@/components/Button';
 import { Column, Row } from '@/components/layout';
@@ -12,8 +19,7 @@ import { ReceiptFields } from './ReceiptFields';
 import { ReceiptNotices } from './ReceiptNotices';
 import type { Brush } from './use-brush';
 
-const payerLabel = ({ printedTotalMinor }: Receipt) =>
-  (printedTotalMinor ?? 0) < 0 ? 'Refunded to' : 'Paid by';
+const payerLabel = (receipt: Receipt) => (isReturnSlip(receipt) ? 'Refunded to' : 'Paid by');
 
 function Payers({ scope }: Scoped) {
   const { address, ledger, receipt, readOnly, format, change, open } = scope;

@@ -1,6 +1,7 @@
 import { breakdownOf } from '../../calc/breakdown';
 import { totalsByPerson, type Split } from '../../calc/split';
 import { originalsOf } from '../../edits/foreign';
+import { basisPointsOf } from '../../model/facts';
 import type { Minor, Receipt } from '../../model/types';
 import { allocate } from '../../money/allocate';
 import { formatBasisPoints, formatQuantity } from '../../money/format';
@@ -70,9 +71,9 @@ export function itemsOf({ ledger, locale, amount }: Report, receipt: Receipt): I
       ...scopes.map((scope) => scope?.markOn(id) ?? ''),
     ),
   );
-  const adjustmentItems = receipt.adjustments.map(({ inputType, value, onlyLines }, at) => {
+  const adjustmentItems = receipt.adjustments.map((adjustment, at) => {
     const [split, scope] = [adjustments[at]!, scopes[at]];
-    const basisPoints = inputType === 'percent' ? value : onlyLines?.basisPoints;
+    const basisPoints = basisPointsOf(adjustment);
     const base = sumOf(scope?.chosen ?? lines, ({ amountMinor }) => amountMinor);
     const rate = basisPoints ? `${formatBasisPoints(basisPoints, locale)}% of ${amount(base)}` : '';
     const terms = joined([rate, scope?.words ?? ''], ', ');

@@ -1,4 +1,4 @@
-import { isConverted, reverseReceipt } from '@tallyslip/core';
+import { isConverted, isReturnSlip, reverseReceipt } from '@tallyslip/core';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
@@ -17,7 +17,7 @@ export function OptionsSheet({ scope }: Scoped) {
   const { run } = useAction();
   const askToDelete = useDeleteReceipt(scope);
   const readAgain = useReadAgain(scope);
-  const isReturn = (receipt.printedTotalMinor ?? 0) < 0;
+  const isReturn = isReturnSlip(receipt);
 
   return (
     <Sheet title="Receipt options">

@@ -1,4 +1,5 @@
 import {
+  basisPointsOf,
   ensure,
   formatBasisPoints,
   limitedText,
@@ -39,16 +40,8 @@ export const newAdjustmentValues = (kind: AdjustmentKind): AdjustmentValues => (
 });
 
 export function adjustmentValues(adjustment: Adjustment, notation: Notation): AdjustmentValues {
-  const {
-    kind,
-    label = '',
-    inputType,
-    value,
-    allocation,
-    customShares = [],
-    onlyLines,
-  } = adjustment;
-  const basisPoints = inputType === 'percent' ? value : onlyLines?.basisPoints;
+  const { kind, label = '', value, allocation, customShares = [], onlyLines } = adjustment;
+  const basisPoints = basisPointsOf(adjustment);
   return {
     kind,
     label,
