@@ -121,12 +121,15 @@ function keepOriginals(receipt: Receipt, foreign: Currency, people: readonly Per
   };
 }
 
+export const checkCharged = (chargedMinor: Minor): void =>
+  ensure(chargedMinor > 0, 'The amount charged must be more than 0.');
+
 /** Rescales a foreign receipt by the proportional split, to sum exactly to what was charged. */
 export const convertReceipt =
   (chargedMinor: Minor): ReceiptEdit =>
   (receipt, { people }) => {
     ensure(receipt.foreign, 'Choose the receipt’s own currency first.');
-    ensure(chargedMinor > 0, 'The amount charged must be more than 0.');
+    checkCharged(chargedMinor);
     // A new `foreign` is how `editReceipt` tells a conversion from amounts being typed over.
     const original = isConverted(receipt)
       ? { ...receipt, foreign: { ...receipt.foreign } }

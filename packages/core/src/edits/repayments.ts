@@ -1,6 +1,6 @@
-import { ensure } from '../errors';
 import { dayOf } from '../model/dates';
 import type { Receipt, Transfer } from '../model/types';
+import { checkRepaid } from '../rules/check-receipt';
 import type { Edit } from './apply';
 import { addReceipt } from './receipts';
 
@@ -8,7 +8,7 @@ import { addReceipt } from './receipts';
 export const recordRepayment =
   ({ fromId, toId, amountMinor }: Transfer): Edit =>
   (ledger, context) => {
-    ensure(amountMinor > 0, 'A repayment must be more than 0.');
+    checkRepaid(amountMinor);
     return addReceipt({
       id: context.newId(),
       repayment: true,

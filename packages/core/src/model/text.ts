@@ -25,6 +25,12 @@ export function validTitle(text: string): string {
   return title;
 }
 
+export const validMerchant = (text: string): string =>
+  limitedText(text, 'A merchant’s name', LIMITS.merchantLength);
+
+export const validDescription = (text: string): string =>
+  limitedText(text, 'A description', LIMITS.descriptionLength);
+
 /** What a name looks like. Lower case and then upper folds "ẞ", "ß" and "ss" together. */
 const nameKey = (name: string) =>
   name

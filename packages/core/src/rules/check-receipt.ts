@@ -4,7 +4,7 @@ import { ensure } from '../errors';
 import { isDay } from '../model/dates';
 import { basisPointsOf } from '../model/facts';
 import { LIMITS } from '../model/limits';
-import { limitedText } from '../model/text';
+import { limitedText, validDescription, validMerchant } from '../model/text';
 import type { Adjustment, Line, Minor, Person, Receipt } from '../model/types';
 import { validQuantity, validWeight } from '../money/parse';
 import { negatedIf, sumOf } from '../money/sum';
@@ -29,7 +29,7 @@ function checkPeople(entries: readonly { personId: string }[], known: Ids) {
 }
 
 function checkLine(line: Line, known: Ids) {
-  limitedText(line.description, 'A description', LIMITS.descriptionLength);
+  validDescription(line.description);
   validQuantity(line.quantity);
   checkAmount(line.amountMinor);
   checkPeople(line.shares, known);
@@ -92,6 +92,9 @@ function checkConversion({ foreign, lines, adjustments }: Receipt) {
   );
 }
 
+export const checkRepaid = (amountMinor: Minor): void =>
+  ensure(amountMinor > 0, 'A repayment must be more than 0.');
+
 function checkRepayment({ repayment, lines, adjustments, payments }: Receipt) {
   if (!repayment) return;
   const [line] = lines;
@@ -99,7 +102,7 @@ function checkRepayment({ repayment, lines, adjustments, payments }: Receipt) {
     lines.length === 1 && line?.shares.length === 1 && payments.length === 1 && !adjustments.length,
     'A repayment has one payer and one line for one person.',
   );
-  ensure(line.amountMinor > 0, 'A repayment must be more than 0.');
+  checkRepaid(line.amountMinor);
   ensure(line.shares[0]?.personId !== payments[0]?.personId, 'Choose two different people.');
 }
 
@@ -112,7 +115,7 @@ export function checkReceipt(receipt: Receipt, people: readonly Person[], checke
     adjustments.length <= adjustmentsPerReceipt,
     `A receipt can have ${adjustmentsPerReceipt} adjustments at most.`,
   );
-  limitedText(receipt.merchant, 'A merchant’s name', LIMITS.merchantLength);
+  validMerchant(receipt.merchant);
   ensure(date === null || isDay(date), `“${date}” is not a calendar day.`);
   checkAmount(receipt.printedTotalMinor ?? 0);
 

@@ -1,4 +1,5 @@
 import {
+  checkRepaid,
   ensure,
   formatMoney,
   formatPlain,
@@ -41,7 +42,7 @@ function NewRepayment() {
       fromId: ({ fromId }) => ensure(fromId, 'Choose who paid.'),
       toId: ({ fromId, toId }) =>
         ensure(toId && toId !== fromId, 'Choose another person, who got the money.'),
-      amount: ({ amount }) => ensure(amountOf(amount) > 0, 'A repayment must be more than 0.'),
+      amount: ({ amount }) => checkRepaid(amountOf(amount)),
     },
   );
   const planned = settle(ledger).transfers.find(

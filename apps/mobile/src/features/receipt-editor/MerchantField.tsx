@@ -1,4 +1,4 @@
-import { attempt, limitedText, LIMITS, setMerchant } from '@tallyslip/core';
+import { attempt, setMerchant, validMerchant } from '@tallyslip/core';
 import { TextInput, useWindowDimensions } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/layout';
@@ -7,8 +7,7 @@ import { themedStyles, TOUCH_TARGET, typeScale, useColors } from '@/theme';
 import type { Scoped } from './receipt-scope';
 import { useLiveField } from './use-live-field';
 
-const errorIn = (text: string) =>
-  attempt(() => limitedText(text, 'A merchant’s name', LIMITS.merchantLength)).error;
+const errorIn = (text: string) => attempt(() => validMerchant(text)).error;
 
 /** The editor's title is the merchant, typed in place, which leaves more room for the lines. */
 export function MerchantField({ scope: { receipt, change } }: Scoped) {

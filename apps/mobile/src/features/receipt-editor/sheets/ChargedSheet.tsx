@@ -1,6 +1,6 @@
 import {
+  checkCharged,
   convertReceipt,
-  ensure,
   formatMoney,
   undoConversion,
   type Minor,
@@ -25,10 +25,7 @@ export function ChargedSheet({ scope: { ledger, receipt, breakdown, locale, chan
   const last = useLastConversion(receipt);
   const form = useEntryForm(
     { charged: last ? typedMagnitude(last.printedTotalMinor ?? 0, home) : '' },
-    {
-      charged: ({ charged }) =>
-        ensure(parseMagnitude(charged, home) > 0, 'The amount charged must be more than 0.'),
-    },
+    { charged: ({ charged }) => checkCharged(parseMagnitude(charged, home)) },
   );
   // The same charge keeps its payments, which scaling there and back could shift by a unit.
   const convertTo =

@@ -1,11 +1,10 @@
 import {
   formatQuantity,
-  limitedText,
-  LIMITS,
   negatedIf,
   parseAmount,
   parseQuantity,
   parseWeight,
+  validDescription,
   type Line,
   type LineEntry,
   type LineShare,
@@ -67,8 +66,7 @@ function sharesOf(
 
 export function lineRules(notation: Notation) {
   return {
-    description: ({ description }) =>
-      limitedText(description, 'A description', LIMITS.descriptionLength),
+    description: ({ description }) => validDescription(description),
     quantity: ({ quantity }) => parseQuantity(quantity.trim() || '1', notation.locale),
     amount: (values) => signedAmount(values, notation),
     amounts: (values) => sharesOf(values, false, notation),
