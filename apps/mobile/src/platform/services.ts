@@ -122,7 +122,6 @@ export interface Services {
   settings: {
     getItem(key: string): Promise<string | null>;
     setItem(key: string, value: string): Promise<void>;
-    removeItem(key: string): Promise<void>;
     clear(): Promise<void>;
   };
   locale: Locale;

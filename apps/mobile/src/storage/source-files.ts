@@ -3,6 +3,7 @@ import {
   sourceMimeOf,
   sourcePathFor,
   SOURCES_FOLDER,
+  type Receipt,
   type Source,
 } from '@tallyslip/core';
 import type { FileStore, Services } from '@/platform/services';
@@ -27,6 +28,17 @@ export async function stageSource(
   await files.write(stagedUri(files, sourcePath), bytes);
   const sourcePages = await pages.countPages(stagedUri(files, sourcePath));
   return { sourcePath, sourceMime, sourcePages, sourceSha256: await sha256(bytes) };
+}
+
+/** A stored source's bytes if they still match their hash, or else what has happened to them. */
+export async function storedSource(
+  { files, sha256 }: Pick<Services, 'files' | 'sha256'>,
+  { sourcePath, sourceSha256 }: Receipt,
+): Promise<Uint8Array | 'missing' | 'changed'> {
+  const uri = sourcePath && files.documentUri(sourcePath);
+  if (!uri || (await files.size(uri)) === null) return 'missing';
+  const bytes = await files.read(uri);
+  return (await sha256(bytes)) === sourceSha256 ? bytes : 'changed';
 }
 
 /** Makes the folder agree with the database: finishes the moves that have a row, deletes the rest. */

@@ -6,14 +6,16 @@ import type { Services } from '@/platform/services';
 import { storedLedger } from '@/state/ledger-actions';
 import type { Session } from '@/state/session';
 import { shareFromOutbox } from '@/storage/outbox';
+import { storedSource } from '@/storage/source-files';
+import { ensureRoom } from './ensure-room';
 import { checkAllPacksSize, checkPackSize, MANIFEST_PATH, packPath } from './layout';
 import { paced, type Pace, type Watch } from './pace';
-import { ensureRoom, storedSource } from './phone-storage';
 import { zipWriter } from './zip-writer';
 
 const LAST_BACKUP = 'lastBackupAt';
 /** A guess that only the progress bar depends on. */
 const PACK_BYTES_PER_RECEIPT = 10_000;
+const FATES = { missing: 'is missing', changed: 'has changed' };
 
 export const lastBackupAt = ({ settings }: Services) => settings.getItem(LAST_BACKUP);
 
@@ -54,7 +56,7 @@ async function writeBackup(session: Session, uri: string, createdAt: string, pac
       if (!receipt.sourcePath) continue;
       const source = await storedSource(services, receipt);
       if (typeof source === 'string') {
-        leftOut.push(`The source of ${receiptNumber(index)} in “${title}” ${source}.`);
+        leftOut.push(`The source of ${receiptNumber(index)} in “${title}” ${FATES[source]}.`);
       } else {
         await zip.add(receipt.sourcePath, source);
         manifest.sources.push(receipt.sourcePath);

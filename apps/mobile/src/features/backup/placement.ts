@@ -2,8 +2,8 @@ import type { Ledger, Settlement } from '@tallyslip/core';
 import { idsOf, restoredTitle, sameContent, withIds } from '@tallyslip/core/pack';
 import type { Services } from '@/platform/services';
 import type { Session } from '@/state/session';
+import { storedSource } from '@/storage/source-files';
 import type { Pace } from './pace';
-import { storedSource } from './phone-storage';
 
 export interface Placement {
   outcome: 'added' | 'copied' | 'skipped';

@@ -2,9 +2,9 @@ import { sourcePathFor, sumOf, type Ledger, type Receipt } from '@tallyslip/core
 import type { FileStore } from '@/platform/services';
 import { withSources, type Session } from '@/state/session';
 import { stagedUri } from '@/storage/source-files';
+import { ensureRoom } from './ensure-room';
 import { openBackup, type Backup } from './open-backup';
 import { paced, type Pace, type Watch } from './pace';
-import { ensureRoom } from './phone-storage';
 import { place, type Placement } from './placement';
 
 /** The titles that met each outcome, and how many of the new receipts came without their source. */

@@ -1,5 +1,6 @@
 import { UserError } from '@tallyslip/core';
 import type { Evidence, Report, SourcePage } from '@tallyslip/core/report';
+import { storedSource } from '@/storage/source-files';
 import type { Job } from './job';
 
 const MOST_PAGES = 20;
@@ -27,11 +28,6 @@ async function drawPage({ services, temporary }: Job, sourceUri: string, page: n
   return picture;
 }
 
-async function stateOf({ services }: Job, uri: string, sha256: string | undefined) {
-  if ((await services.files.size(uri)) === null) return 'missing';
-  return (await services.sha256(await services.files.read(uri))) === sha256 ? 'shown' : 'changed';
-}
-
 /** Checks each source against its hash and draws its pages, one image at a time. */
 export async function gatherEvidence(
   job: Job,
@@ -39,15 +35,15 @@ export async function gatherEvidence(
   withheldIds: readonly string[],
 ): Promise<Evidence[]> {
   async function examine({ receipt, number }: Report['receipts'][number], fraction: number) {
-    const { id, sourcePath, sourceSha256, sourceKind, sourcePages = 1 } = receipt;
+    const { id, sourcePath, sourceKind, sourcePages = 1 } = receipt;
     const pages: SourcePage[] = [];
     const found = (state: Evidence['state']): Evidence => ({ receipt, number, state, pages });
     if (!sourcePath) return found(sourceKind === 'manual' ? 'none' : 'notIncluded');
     if (withheldIds.includes(id)) return found('withheld');
 
+    const source = await storedSource(job.services, receipt);
+    if (typeof source === 'string') return found(source);
     const uri = job.services.files.documentUri(sourcePath);
-    const state = await stateOf(job, uri, sourceSha256);
-    if (state !== 'shown') return found(state);
     for (let page = 1; page <= Math.min(sourcePages, MOST_PAGES); page++) {
       job.step(`Adding the source of ${number}…`, fraction);
       try {
