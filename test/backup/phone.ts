@@ -1,7 +1,7 @@
 import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
 import { backUp } from '@/features/backup/back-up';
-import type { Watch } from '@/features/backup/pace';
 import { restore } from '@/features/backup/restore';
+import type { Watch } from '@/state/long-work';
 import { finalized, ledger, line, receipt } from '../support/ledgers';
 import { cachedFile, type testSession } from '../support/services';
 import { sourceOf } from '../support/sources';
@@ -20,7 +20,7 @@ export async function backupOf(phone: Phone) {
   return phone.services.shared.at(-1)![0]!.bytes;
 }
 
-export const restoreFrom = async (phone: Phone, file: Uint8Array | string, watch?: Watch) =>
+export const restoreFrom = async (phone: Phone, file: Uint8Array | string, watch?: Watch<number>) =>
   restore(phone, await cachedFile(phone.services.files, file), watch);
 
 /** Every ledger and every file, the cache included. */

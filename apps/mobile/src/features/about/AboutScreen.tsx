@@ -10,20 +10,20 @@ import { Screen, ScreenScroll } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { useLastBackup } from '@/features/backup/use-last-backup';
-import type { Progress } from '@/features/backup/use-progress';
 import { useSummaries } from '@/features/settlements/use-summaries';
+import type { Progress } from '@/state/long-work';
 import { version } from '../../../package.json';
 import { useDataActions } from './use-data-actions';
 
 /** Cancel sits away from where Back up was, so that a double tap does not land on it. */
-function Working({ label, fraction, cancel }: Progress) {
+function Working({ label, fraction, onCancel }: Progress & { onCancel(): void }) {
   return (
     <>
       <Row gap="lg">
         <Column fill>
           <ProgressBar label={label} fraction={fraction} />
         </Column>
-        <TextButton label="Cancel" onPress={cancel} />
+        <TextButton label="Cancel" onPress={onCancel} />
       </Row>
       <Button busy label={label} onPress={() => {}} />
     </>
@@ -33,7 +33,7 @@ function Working({ label, fraction, cancel }: Progress) {
 export function AboutScreen() {
   const { lastBackup, refresh: refreshLastBackup } = useLastBackup();
   const { summaries, refresh: refreshSummaries } = useSummaries(1);
-  const { progress, startBackup, startRestore, askToDeleteAll } = useDataActions(() => {
+  const { progress, cancel, startBackup, startRestore, askToDeleteAll } = useDataActions(() => {
     refreshLastBackup();
     refreshSummaries();
   });
@@ -53,7 +53,7 @@ export function AboutScreen() {
   );
 
   return (
-    <Screen title="About" footer={progress ? <Working {...progress} /> : idle}>
+    <Screen title="About" footer={progress ? <Working {...progress} onCancel={cancel} /> : idle}>
       <ScreenScroll>
         <HeroCard label="Your data">
           <Text variant="title" color="onHero">

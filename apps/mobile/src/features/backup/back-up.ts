@@ -4,12 +4,13 @@ import dayjs from 'dayjs';
 import { strToU8 } from 'fflate';
 import type { Services } from '@/platform/services';
 import { storedLedger } from '@/state/ledger-actions';
+import type { Watch } from '@/state/long-work';
 import type { Session } from '@/state/session';
 import { shareFromOutbox } from '@/storage/outbox';
 import { storedSource } from '@/storage/source-files';
 import { ensureRoom } from './ensure-room';
 import { checkAllPacksSize, checkPackSize, MANIFEST_PATH, packPath } from './layout';
-import { paced, type Pace, type Watch } from './pace';
+import { paced, type Pace } from './pace';
 import { zipWriter } from './zip-writer';
 
 const LAST_BACKUP = 'lastBackupAt';
@@ -69,7 +70,7 @@ async function writeBackup(session: Session, uri: string, createdAt: string, pac
 }
 
 /** Puts everything into one zip, and offers it in the share sheet. */
-export const backUp = (session: Session, watch: Watch = {}) =>
+export const backUp = (session: Session, watch: Watch<number> = {}) =>
   paced(watch, async (pace) => {
     const { services } = session;
     const createdAt = services.now().toISOString();

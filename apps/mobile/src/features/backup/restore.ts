@@ -1,10 +1,11 @@
 import { sourcePathFor, sumOf, type Ledger, type Receipt } from '@tallyslip/core';
 import type { FileStore } from '@/platform/services';
+import type { Watch } from '@/state/long-work';
 import { withSources, type Session } from '@/state/session';
 import { stagedUri } from '@/storage/source-files';
 import { ensureRoom } from './ensure-room';
 import { openBackup, type Backup } from './open-backup';
-import { paced, type Pace, type Watch } from './pace';
+import { paced, type Pace } from './pace';
 import { place, type Placement } from './placement';
 
 /** The titles that met each outcome, and how many of the new receipts came without their source. */
@@ -58,7 +59,7 @@ async function addFrom(session: Session, uri: string, pace: Pace): Promise<Resto
 }
 
 /** Adds what a picked backup or JSON pack holds, all or nothing, and deletes the picker's copy. */
-export async function restore(session: Session, pickedUri: string, watch: Watch = {}) {
+export async function restore(session: Session, pickedUri: string, watch: Watch<number> = {}) {
   try {
     return await paced(watch, (pace) =>
       session.inTurn(() => withSources(session, () => addFrom(session, pickedUri, pace))),

@@ -9,12 +9,12 @@ import { CheckRow, SwitchRow } from '@/components/rows';
 import { Screen, ScreenScroll } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
-import { useLedger, useServices } from '@/state/hooks';
+import { useAction, useLedger, useServices } from '@/state/hooks';
+import type { Progress, Watch } from '@/state/long-work';
+import { useProgress } from '@/state/use-progress';
 import { EVERYTHING, type ExportChoices } from './choices';
 import { OtherWays, SourceChoices } from './ExportLists';
-import type { ExportProgress } from './job';
 import { sharePack, sharePlan, shareStatement } from './share-pack';
-import { useExport } from './use-export';
 
 const FORMATS = [
   ['pdf', 'PDF', 'For everyone to read and check'],
@@ -29,16 +29,17 @@ const SECTIONS = [
   ['sources', 'Source appendices'],
 ] as const;
 
-function UnderWay({ progress, onCancel }: { progress: ExportProgress; onCancel(): void }) {
+function UnderWay(props: Progress & { isCancelled?: boolean; onCancel(): void }) {
+  const { label, fraction, isCancelled, onCancel } = props;
   return (
     <Row gap="lg" style={{ minHeight: 52 }}>
       <Column fill gap="sm">
         <Text variant="control" aria-live="polite">
-          {progress.label}
+          {isCancelled ? 'Cancelling…' : label}
         </Text>
-        <ProgressBar label="Export" fraction={progress.fraction} />
+        <ProgressBar label="Export" fraction={fraction} />
       </Column>
-      {progress.fraction < 1 && <TextButton label="Cancel" onPress={onCancel} />}
+      {fraction < 1 && <TextButton label="Cancel" onPress={onCancel} />}
     </Row>
   );
 }
@@ -47,7 +48,8 @@ export function ExportScreen() {
   const services = useServices();
   const ledger = useLedger();
   const [choices, setChoices] = useState(EVERYTHING);
-  const { progress, start, cancel } = useExport();
+  const { run } = useAction();
+  const { progress, follow, cancel } = useProgress();
   const { title, status } = ledger.settlement;
 
   if (status !== 'finalized') {
@@ -68,15 +70,17 @@ export function ExportScreen() {
     cancel();
     setChoices({ ...choices, ...change });
   }
+  const start = (work: (watch: Watch<Progress>) => Promise<unknown>) =>
+    run('Could not export', () => follow(work));
   const fileCount = FORMATS.filter(([format]) => formats[format]).length;
   const footer = progress ? (
-    <UnderWay progress={progress} onCancel={cancel} />
+    <UnderWay {...progress} onCancel={cancel} />
   ) : (
     <Button
       label="Generate"
       icon="share"
       disabledReason={fileCount === 0 ? 'Choose at least one file' : undefined}
-      onPress={() => start((controls) => sharePack(services, ledger, choices, controls))}
+      onPress={() => start((watch) => sharePack(services, ledger, choices, watch))}
     />
   );
 
@@ -121,7 +125,7 @@ export function ExportScreen() {
         <OtherWays
           onPlan={() => start(() => sharePlan(services, ledger))}
           onStatement={(personId) =>
-            start((controls) => shareStatement(services, ledger, personId, choices, controls))
+            start((watch) => shareStatement(services, ledger, personId, choices, watch))
           }
         />
       </ScreenScroll>

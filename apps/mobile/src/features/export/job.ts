@@ -1,21 +1,10 @@
-import type { FileStore, PageRenderer, Services } from '@/platform/services';
+import type { PageRenderer, Services } from '@/platform/services';
+import { Cancelled, type Progress, type Watch } from '@/state/long-work';
 
 export type ExportServices = Pick<
   Services,
-  'print' | 'sharer' | 'dialogs' | 'locale' | 'sha256' | 'newId' | 'now'
-> & { files: FileStore; pages: Pick<PageRenderer, 'render'> };
-
-export interface ExportProgress {
-  label: string;
-  /** From 0 to 1. */
-  fraction: number;
-}
-
-export interface ExportControls {
-  onProgress?: (progress: ExportProgress) => void;
-  /** Once it is aborted, the export stops at its next step and leaves nothing behind. */
-  signal?: { readonly aborted: boolean };
-}
+  'files' | 'print' | 'sharer' | 'dialogs' | 'locale' | 'sha256' | 'newId' | 'now'
+> & { pages: Pick<PageRenderer, 'render'> };
 
 /** One export under way. */
 export interface Job {
@@ -26,11 +15,9 @@ export interface Job {
   temporary(uri: string): string;
 }
 
-export class Cancelled extends Error {}
-
 export async function runJob<T>(
   services: ExportServices,
-  { onProgress, signal }: ExportControls,
+  { onProgress, signal }: Watch<Progress>,
   work: (job: Job) => Promise<T>,
 ): Promise<T> {
   const leftovers: string[] = [];

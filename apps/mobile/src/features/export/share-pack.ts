@@ -13,10 +13,11 @@ import {
 import { strToU8 } from 'fflate';
 import pLimit from 'p-limit';
 import type { SharedFile } from '@/platform/services';
+import { Cancelled, orCancelled, type Progress, type Watch } from '@/state/long-work';
 import { shareFromOutbox } from '@/storage/outbox';
 import { EVERYTHING, type ExportChoices } from './choices';
 import { gatherEvidence } from './evidence';
-import { Cancelled, runJob, type ExportControls, type ExportServices, type Job } from './job';
+import { runJob, type ExportServices, type Job } from './job';
 
 type UriFor = (fileName: string) => string;
 
@@ -63,22 +64,18 @@ async function writePdfs(job: Job, uriFor: UriFor, report: Report, choices: Expo
 
 async function share(
   services: ExportServices,
-  controls: ExportControls,
+  watch: Watch<Progress>,
   write: (job: Job, uriFor: UriFor) => Promise<SharedFile[]>,
 ): Promise<boolean> {
   const build = (uriFor: UriFor) =>
-    runJob(services, controls, async (job) => {
+    runJob(services, watch, async (job) => {
       job.step('Preparing…', 0);
       const written = await write(job, uriFor);
       job.step('Opening the share sheet…', 1);
       return written;
     });
-  try {
-    return await shareFromOutbox(services, (uriFor) => oneAtATime(build, uriFor));
-  } catch (error) {
-    if (error instanceof Cancelled) return false;
-    throw error;
-  }
+  const sent = await orCancelled(shareFromOutbox(services, (uriFor) => oneAtATime(build, uriFor)));
+  return sent === true;
 }
 
 /** Builds a finalized settlement's files and opens the share sheet. Gives whether they were sent. */
@@ -86,13 +83,13 @@ export async function sharePack(
   services: ExportServices,
   ledger: Ledger,
   choices = EVERYTHING,
-  controls: ExportControls = {},
+  watch: Watch<Progress> = {},
 ): Promise<boolean> {
   const { pdf, csv, json } = choices.formats;
   ensure(pdf || csv || json, 'Choose at least one file.');
   const report = reportOf(ledger, services.locale);
 
-  return share(services, controls, async (job, uriFor) => {
+  return share(services, watch, async (job, uriFor) => {
     async function writeText(extension: string, mime: string, text: string) {
       const uri = uriFor(fileName(report, extension));
       // As bytes, since a native string may drop the CSV's byte-order mark.
@@ -112,10 +109,10 @@ export async function shareStatement(
   ledger: Ledger,
   personId: string,
   choices = EVERYTHING,
-  controls: ExportControls = {},
+  watch: Watch<Progress> = {},
 ): Promise<boolean> {
   const report = reportOf(ledger, services.locale, personId);
-  return share(services, controls, (job, uriFor) => writePdfs(job, uriFor, report, choices));
+  return share(services, watch, (job, uriFor) => writePdfs(job, uriFor, report, choices));
 }
 
 export const sharePlan = async ({ sharer, locale }: ExportServices, ledger: Ledger) =>
