@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, Switch, useWindowDimensions, View } from 'react-native';
-import { radius, space, themedStyles, useColors } from '@/theme';
+import { Pressable, Switch, useWindowDimensions, View } from 'react-native';
+import { radius, ruleBelow, space, themedStyles, useColors } from '@/theme';
 import { Icon } from './Icon';
 import { Column, Row } from './layout';
 import { Tappable } from './Tappable';
@@ -119,7 +119,7 @@ const useStyles = themedStyles((colors) => ({
     minHeight: 52,
     paddingVertical: space.sm,
   },
-  ruled: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.hairline },
+  ruled: ruleBelow(colors.hairline),
   pair: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -17,3 +17,9 @@ export function themedStyles<T extends StyleSheet.NamedStyles<T>>(build: (colors
     return sheets[useScheme()];
   };
 }
+
+/** The hairline under a row of a list. */
+export const ruleBelow = (color: string) => ({
+  borderBottomWidth: StyleSheet.hairlineWidth,
+  borderBottomColor: color,
+});

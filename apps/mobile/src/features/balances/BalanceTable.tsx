@@ -7,7 +7,7 @@ import {
   type Person,
 } from '@tallyslip/core';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/layout';
@@ -15,7 +15,7 @@ import { Section } from '@/components/Section';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/state/hooks';
-import { radius, space, themedStyles, useScheme } from '@/theme';
+import { radius, ruleBelow, space, themedStyles, useScheme } from '@/theme';
 import { PersonLines } from './PersonLines';
 
 interface FiguresProps {
@@ -120,7 +120,7 @@ export function BalanceTable({
 }
 
 const useStyles = themedStyles((colors) => ({
-  ruled: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.hairline },
+  ruled: ruleBelow(colors.hairline),
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
   totals: { paddingTop: space.sm, paddingLeft: 44, paddingRight: 28 },
   line: { rowGap: 0 },

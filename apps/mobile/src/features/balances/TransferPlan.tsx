@@ -1,10 +1,10 @@
 import { countOf, transferRoute, type Ledger, type Transfer } from '@tallyslip/core';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { HeroCard } from '@/components/Card';
 import { Row } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/state/hooks';
-import { space, themedStyles } from '@/theme';
+import { ruleBelow, space, themedStyles } from '@/theme';
 
 export function TransferPlan({
   ledger,
@@ -56,8 +56,7 @@ const useStyles = themedStyles((colors) => ({
   transfer: {
     rowGap: 0,
     paddingVertical: space.sm + 2,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: colors.heroLine,
+    ...ruleBelow(colors.heroLine),
   },
   amount: { marginLeft: 'auto' },
 }));

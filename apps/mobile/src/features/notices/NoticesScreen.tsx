@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Column } from '@/components/layout';
 import { Screen, ScreenScroll } from '@/components/Screen';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
-import { space, themedStyles } from '@/theme';
+import { ruleBelow, space, themedStyles } from '@/theme';
 import collected from './notices.json';
 import type { Notices } from './types';
 
@@ -56,7 +56,7 @@ export function NoticesScreen() {
 }
 
 const useStyles = themedStyles((colors) => ({
-  ruled: { borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colors.hairline },
+  ruled: ruleBelow(colors.hairline),
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.sm },
   body: { paddingBottom: space.lg },
 }));

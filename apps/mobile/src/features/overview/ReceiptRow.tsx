@@ -16,14 +16,14 @@ import {
   type Receipt,
 } from '@tallyslip/core';
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Column, Row } from '@/components/layout';
 import { Badge } from '@/components/Notice';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { receiptHref, settlementHref } from '@/routes';
 import { useServices } from '@/state/hooks';
-import { radius, space, themedStyles } from '@/theme';
+import { radius, ruleBelow, space, themedStyles } from '@/theme';
 
 function whoPaid({ people }: Ledger, receipt: Receipt): string {
   const repayment = repaymentOf(receipt);
@@ -91,8 +91,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     gap: space.md,
     paddingVertical: space.md,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: colors.hairline,
+    ...ruleBelow(colors.hairline),
   },
   number: {
     minWidth: 40,

@@ -10,14 +10,14 @@ import {
   type Person,
 } from '@tallyslip/core';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Avatars } from '@/components/Avatar';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/layout';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { useServices } from '@/state/hooks';
-import { radius, space, themedStyles } from '@/theme';
+import { radius, ruleBelow, space, themedStyles } from '@/theme';
 import { Amounts } from './Amounts';
 
 const AVATARS_SHOWN = 3;
@@ -127,8 +127,7 @@ const useStyles = themedStyles((colors) => ({
     flexWrap: 'wrap',
     paddingRight: space.lg,
     justifyContent: 'flex-end',
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: colors.hairline,
+    ...ruleBelow(colors.hairline),
     backgroundColor: colors.surface,
   },
   selected: { backgroundColor: colors.accentSoft },

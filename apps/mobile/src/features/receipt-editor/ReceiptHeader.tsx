@@ -13,7 +13,7 @@ import { PersonChoice } from '@/components/PersonChoice';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { settlementHref } from '@/routes';
-import { space } from '@/theme';
+import { space, TOUCH_TARGET } from '@/theme';
 import type { Scoped } from './receipt-scope';
 import { ReceiptFields } from './ReceiptFields';
 import { ReceiptNotices } from './ReceiptNotices';
@@ -83,7 +83,7 @@ export function ReceiptHeader({ scope, brush }: Scoped & { brush: Brush }) {
       <Section
         label={receipt.lines.length > 0 ? countOf(receipt.lines.length, 'line') : 'Lines'}
         accessory={
-          <Column style={{ minHeight: 44 }}>
+          <Column style={{ minHeight: TOUCH_TARGET }}>
             {hasRest && (
               <TextButton
                 icon="users"

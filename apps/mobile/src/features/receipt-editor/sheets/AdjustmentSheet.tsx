@@ -28,6 +28,7 @@ import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { useEntryForm } from '@/components/use-entry-form';
 import { useServices } from '@/state/hooks';
+import { space } from '@/theme';
 import type { Scoped } from '../receipt-scope';
 import {
   adjustmentRules,
@@ -146,7 +147,7 @@ function AdjustmentForm({
         <Section label={`Shares of ${format(split.amountMinor)}`}>
           <ShareList scope={scope} split={split} />
           {left !== 0 && (
-            <Text variant="detail" color="muted" style={{ marginTop: 8 }}>
+            <Text variant="detail" color="muted" style={{ marginTop: space.sm }}>
               {format(left)} goes with the lines that have nobody yet.
             </Text>
           )}
