@@ -73,7 +73,7 @@ export function splitLine(line: Line, ranks: Ranks): Split {
 }
 
 /** Each person's sum of line shares, at their rank. It builds no `Split`, which balances never read. */
-export function sumLines(lines: readonly Line[], ranks: Ranks): (Minor | undefined)[] {
+function sumLines(lines: readonly Line[], ranks: Ranks): (Minor | undefined)[] {
   const sums = new Array<Minor | undefined>(ranks.size);
   for (const { amountMinor, splitMode, shares } of lines) {
     const { length } = shares;
@@ -103,6 +103,16 @@ export interface Bases {
   subtotalMinor: Minor;
   /** The people with a line, or everyone if there are no lines, each with their sum of lines. */
   people: readonly { personId: string; weight: Minor }[];
+}
+
+export function basesOf(lines: readonly Line[], ranks: Ranks): Bases {
+  const sums = sumLines(lines, ranks);
+  const people: Bases['people'][number][] = [];
+  ranks.forEach((rank, personId) => {
+    if (lines.length === 0 || sums[rank] !== undefined)
+      people.push({ personId, weight: sums[rank] ?? 0 });
+  });
+  return { subtotalMinor: sumOf(lines, ({ amountMinor }) => amountMinor), people };
 }
 
 /** Bases of both signs that nearly cancel would multiply the adjustment many times over. */
