@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { chromium, type Page } from 'playwright-core';
+import { chromium, type Locator, type Page } from 'playwright-core';
 import { chromiumOptions } from './host/chromium';
 import { PORT } from './host/port';
 
@@ -32,3 +32,9 @@ export const control = (
   name: string | RegExp,
   role: Parameters<Page['getByRole']>[0] = 'button',
 ) => page.getByRole(role, { name, exact: true }).last();
+
+/** Saves a file that the share sheet offers, and gives its path. */
+export async function save(link: Locator): Promise<string> {
+  const [download] = await Promise.all([link.page().waitForEvent('download'), link.click()]);
+  return download.path();
+}

@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import type { Page } from 'playwright-core';
 import sharp from 'sharp';
 import { renderPage } from '../host/recognition';
-import { control, withPhone } from '../open-phone';
+import { control, save, withPhone } from '../open-phone';
 import './preview';
 
 const ORDERS = {
@@ -12,7 +12,7 @@ const ORDERS = {
   Ben: [/Lager/, /^Ribeye/],
 };
 
-const save = (name: string, image: Uint8Array) =>
+const keep = (name: string, image: Uint8Array) =>
   sharp(image)
     .webp({ quality: 88 })
     .toFile(join(import.meta.dirname, `../../docs/images/${name}.webp`));
@@ -24,7 +24,7 @@ async function settleDinner(page: Page) {
     page.getByRole('radiogroup', { name: group }).getByRole('radio', { name }).click();
   const shoot = async (name: string) => {
     await page.waitForTimeout(800);
-    await save(name, await page.screenshot());
+    await keep(name, await page.screenshot());
   };
 
   await tap('Create settlement');
@@ -61,12 +61,9 @@ async function settleDinner(page: Page) {
 
   await tap('Export');
   await tap('Generate');
-  const [pdf] = await Promise.all([
-    page.waitForEvent('download'),
-    control(page, /pdf$/, 'link').click(),
-  ]);
+  const pdf = await save(control(page, /pdf$/, 'link'));
   const firstPage = { page: 1, maxWidth: 1400, maxHeight: 1688, quality: 0.95 };
-  await save('pack', (await renderPage(await pdf.path(), firstPage)).jpeg);
+  await keep('pack', (await renderPage(pdf, firstPage)).jpeg);
 }
 
 await withPhone(2, settleDinner);

@@ -85,3 +85,24 @@ test('a reading that a kill cut short is offered again', async ({ phone, app }) 
   await app.tap('Read it now');
   await expect(app.field('Printed total')).toHaveValue('166.16', { timeout: 90_000 });
 });
+
+test('a charge refuses a minus, which a discount takes as said', async ({ phone, app }) => {
+  await phone.startAtReceipt(ledger([lunch()]));
+  await app.tap('Tax');
+  await app.field('Amount').fill('-1.00');
+  await expect(app.front.getByRole('alert')).toContainText('A tax cannot be negative');
+  await app.choose('Discount');
+  await app.finish();
+  await expect(app.button('Discount Proportional −1.00')).toBeVisible();
+});
+
+test('several payers can be cleared once the total is zero', async ({ phone, app }) => {
+  const payments = ['ana', 'ben'].map((id) => ({ id: `by-${id}`, personId: id, amountMinor: 500 }));
+  await phone.startAtReceipt(
+    ledger([lunch({ adjustments: [adjustment('discount', 1000)], payments })]),
+  );
+  await app.tap('Change payers');
+  await app.tick('Ana', 'Ben');
+  await app.finish();
+  await expect(app.button('Mark reviewed')).toBeEnabled();
+});

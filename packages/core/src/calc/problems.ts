@@ -38,7 +38,7 @@ export function findProblems(receipt: Receipt, figures: Figures): Problem[] {
     .map((line) => splitLine(line, ranks));
   // Adjustments hang on who has the lines, so they are judged once every line has someone.
   for (const split of count > 0 ? custom : [...custom, ...adjustments]) {
-    const shortMinor = negatedIf(split.amountMinor < 0, unallocated(split));
+    const shortMinor = unallocated(split);
     if (split.method === 'proportional' && wouldExplode(split.amountMinor, bases)) {
       problems.push({ kind: 'unstable', split });
     } else if (shortMinor !== 0) {

@@ -148,9 +148,9 @@ export function splitAdjustment(adjustment: Adjustment, bases: Bases, ranks: Ran
   return { id, kind, name: adjustmentName(adjustment), amountMinor, method, totalWeight, shares };
 }
 
-/** What is still to be handed out: 0 when the shares sum to the amount. */
+/** How much of the amount's size is still to be handed out. Negative if the shares are over. */
 export const unallocated = ({ amountMinor, shares }: Split): Minor =>
-  amountMinor - sumOf(shares, (share) => share.amountMinor);
+  negatedIf(amountMinor < 0, amountMinor - sumOf(shares, (share) => share.amountMinor));
 
 /** Adds each share to its person's entry. */
 export function totalsByPerson(splits: readonly Split[], totals = new Map<string, Minor>()) {

@@ -121,5 +121,8 @@ export const attachSource =
   (source: Source): ReceiptEdit =>
   (receipt) => {
     ensure(receipt.sourcePath === undefined, 'This receipt already has a source.');
-    return { ...receipt, ...source };
+    if (receipt.sourceSha256 === source.sourceSha256) return { ...receipt, ...source };
+    // A restored receipt's lines know their places on another picture.
+    const lines = receipt.lines.map(({ page, corners, ...line }) => line);
+    return { ...receipt, ...source, lines };
   };

@@ -25,15 +25,18 @@ export function allocate(
   const remainders = new Array<number>(length);
   const portions = new Array<Portion>(length);
 
-  let [amountMinor, remainder, carried, unitsLeft] = [0, 0, 0, 0];
+  let amountMinor = 0;
+  let remainder = 0;
+  let carried = 0;
+  let unitsLeft = 0;
   for (let at = 0; at < length; at++) {
     // An equal split divides once.
     if (at === 0 || weights[at] !== weights[at - 1]) {
       const product = factor * BigInt(weights[at]!);
-      // BigInt division truncates, so a negative share is moved down first to get a true floor.
-      const floor = (weights[at]! * signedTotal < 0 ? product - total + 1n : product) / total;
-      remainder = Number(product - floor * total);
-      amountMinor = negatedIf(amount < 0, Number(floor));
+      const rest = Number(product % total);
+      // BigInt division truncates, so a negative share needs one less to be a true floor.
+      remainder = rest < 0 ? rest + Math.abs(signedTotal) : rest;
+      amountMinor = negatedIf(amount < 0, Number(product / total) - (rest < 0 ? 1 : 0));
     }
     remainders[at] = remainder;
     portions[at] = { amountMinor, leftover: false };

@@ -94,9 +94,17 @@ function NewRepayment() {
 
 function RecordedRepayment({ id, transfer }: { id: string; transfer: Transfer }) {
   const { settlement, people } = useLedger();
-  const { locale } = useServices();
+  const { locale, dialogs } = useServices();
   const saveAndClose = useSaveAndClose();
-  const remove = () => saveAndClose('Could not delete the repayment', removeReceipt(id));
+  async function remove() {
+    const confirmed = await dialogs.confirm({
+      title: 'Delete this repayment?',
+      message: 'The balances will count the money as still owed.',
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (confirmed) await saveAndClose('Could not delete the repayment', removeReceipt(id));
+  }
   return (
     <Sheet
       title="Repayment"

@@ -88,7 +88,7 @@ export function ReceiptFields({ scope }: Scoped) {
           />
         </View>
       </Row>
-      {(isReturn || breakdown.computedTotalMinor <= 0) && (
+      {!readOnly && !isConverted(receipt) && (isReturn || breakdown.computedTotalMinor <= 0) && (
         <SwitchRow
           label="Return slip"
           detail="The total is money got back"

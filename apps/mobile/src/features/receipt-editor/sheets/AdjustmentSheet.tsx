@@ -6,7 +6,6 @@ import {
   isConverted,
   KIND_NAMES,
   lineName,
-  negatedIf,
   removeAdjustment,
   saveAdjustment,
   unallocated,
@@ -69,7 +68,7 @@ function AdjustmentForm({
     return breakdownOf(derive({ ...receipt, adjustments }, ledger.people), ledger.people);
   }).value;
   const split = preview?.adjustments.find(({ id }) => id === base.id);
-  const left = split ? negatedIf(split.amountMinor < 0, unallocated(split)) : 0;
+  const left = split ? unallocated(split) : 0;
   const isUnstable = preview?.problems.some(
     (problem) => problem.kind === 'unstable' && problem.split === split,
   );

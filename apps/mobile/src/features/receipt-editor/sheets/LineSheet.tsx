@@ -2,7 +2,6 @@ import {
   attempt,
   isConverted,
   lineName,
-  negatedIf,
   ranksOf,
   removeLine,
   saveLine,
@@ -99,8 +98,7 @@ function LineForm({ scope, line }: Scoped & { line: Line | undefined }) {
   const split = attempt(() =>
     splitLine({ ...lineEntry('', form.values, scope), sortOrder: 0 }, ranksOf(ledger.people)),
   ).value;
-  const left =
-    split?.method === 'custom' ? negatedIf(split.amountMinor < 0, unallocated(split)) : 0;
+  const left = split?.method === 'custom' ? unallocated(split) : 0;
   const disabledReason = form.errors.amounts ?? remainderText(left, format);
 
   const save = (then: 'close' | 'next') =>

@@ -30,7 +30,7 @@ export function PayersSheet({ scope }: Scoped) {
   const payers = ticked.filter(({ amountMinor }) => amountMinor > 0);
   const [mainPayer, second] = payers;
   const disabledReason =
-    total === 0
+    receipt.printedTotalMinor === null
       ? 'Enter the printed total first'
       : (form.errors.paid ??
         remainderText(total - sumOf(payers, (one) => one.amountMinor), format));

@@ -4,14 +4,15 @@ import {
   formatBasisPoints,
   limitedText,
   LIMITS,
+  parseAmount,
   parsePercent,
+  reduces,
   toBasisPoints,
   type Adjustment,
   type AdjustmentKind,
 } from '@tallyslip/core';
 import type { Rules } from '@/components/use-entry-form';
 import {
-  parseMagnitude,
   parseShares,
   typedMagnitude,
   typeShares,
@@ -58,8 +59,15 @@ export function adjustmentValues(adjustment: Adjustment, notation: Notation): Ad
 
 const validLabel = (text: string) => limitedText(text, 'A name', LIMITS.descriptionLength);
 
-function parseValue({ inputType, value }: AdjustmentValues, notation: Notation): number {
-  if (inputType === 'amount') return parseMagnitude(value, notation);
+function parseValue({ kind, inputType, value }: AdjustmentValues, notation: Notation): number {
+  if (inputType === 'amount') {
+    const amount = parseAmount(value, notation.currency, notation.locale);
+    ensure(
+      amount >= 0 || reduces(kind),
+      `A ${kind} cannot be negative. Choose Discount or Refund.`,
+    );
+    return Math.abs(amount);
+  }
   const basisPoints = toBasisPoints(parsePercent(value, notation.locale));
   ensure(basisPoints !== null, 'A rate finer than 0.01% cannot be stored. Use its amount instead.');
   return basisPoints;
