@@ -33,10 +33,11 @@ export function allocate(
     // An equal split divides once.
     if (at === 0 || weights[at] !== weights[at - 1]) {
       const product = factor * BigInt(weights[at]!);
-      const rest = Number(product % total);
+      const quotient = product / total;
+      const rest = Number(product - quotient * total);
       // BigInt division truncates, so a negative share needs one less to be a true floor.
       remainder = rest < 0 ? rest + Math.abs(signedTotal) : rest;
-      amountMinor = negatedIf(amount < 0, Number(product / total) - (rest < 0 ? 1 : 0));
+      amountMinor = negatedIf(amount < 0, Number(quotient) - (rest < 0 ? 1 : 0));
     }
     remainders[at] = remainder;
     portions[at] = { amountMinor, leftover: false };
