@@ -1,5 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
-import { radius, space, themedStyles } from '@/theme';
+import { radius, themedStyles } from '@/theme';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -59,7 +59,7 @@ const useStyles = themedStyles((colors) => ({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: space.xs,
+    paddingHorizontal: 1,
     borderRadius: radius.md + 2,
     borderWidth: 3,
     borderColor: colors.sunken,

@@ -41,3 +41,14 @@ test('the columns of any picture fit the page, overlap, and reach its end', () =
     }),
   );
 });
+
+test.each([
+  [1, ['0px 0', '-814px 0']],
+  [3, ['-814px 0', '0px 0']],
+])('a long receipt that needs %i turns is cut from its own top down', (turns, positions) => {
+  const picture = { uri: 'photo', bytes: 300, width: 828, height: 150 };
+  const [{ html, height }] = pictureBlocks(picture, AREA, turns);
+  expect(height).toBe(842);
+  expect(html).toContain(`rotate(${turns * 90}deg);margin:271px -271px`);
+  expect([...html.matchAll(/object-position:(.*?);/g)].map(([, at]) => at)).toEqual(positions);
+});
