@@ -61,6 +61,7 @@ test('a PDF appears page by page, and the pages left out are named', async () =>
   const { pdf } = await exported(ledger, phone);
   expect(pdf.imageCount).toBe(20);
   expect(pdf.pages.at(-1).text).toContain('Source page 20 of 23 · Source pages left out: 21–23.');
+  expect(pdf.pages.at(-1).text).toContain('The total includes a tip of 2.00 USD');
 });
 
 test('every source that is not shown is accounted for, to the organizer too', async () => {

@@ -87,7 +87,7 @@ function appendix(report: Report, evidence: Evidence, pageHeight: number): Block
         banner(
           paper,
           'note',
-          joined([`SHA-256 ${sourceSha256}`, place, tipNote, omission(evidence)], ' · '),
+          joined([`SHA-256 ${sourceSha256}`, place, omission(evidence), tipNote], ' · '),
         ),
       ),
       gap(10),
