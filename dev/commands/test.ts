@@ -14,7 +14,7 @@ function countsIn(reportFile: string): { passed: number; failed: number } {
   if (!existsSync(reportFile)) return { passed: 0, failed: 0 };
   const { stats, numPassedTests, numFailedTests } = JSON.parse(readFileSync(reportFile, 'utf8'));
   return stats
-    ? { passed: stats.expected, failed: stats.unexpected }
+    ? { passed: stats.expected + stats.flaky, failed: stats.unexpected }
     : { passed: numPassedTests, failed: numFailedTests };
 }
 

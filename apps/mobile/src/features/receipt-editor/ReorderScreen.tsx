@@ -8,7 +8,7 @@ import { Column } from '@/components/layout';
 import { useClose } from '@/components/leaving';
 import { LIST_PADDING, Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { radius, space, themedStyles } from '@/theme';
+import { radius, space, themedStyles, TOUCH_TARGET } from '@/theme';
 import type { Scoped } from './receipt-scope';
 
 export function ReorderScreen({ scope: { receipt, format, change } }: Scoped) {
@@ -28,6 +28,7 @@ export function ReorderScreen({ scope: { receipt, format, change } }: Scoped) {
           rowGap={6}
           activeItemScale={1.02}
           dragActivationDelay={0}
+          dragActivationFailOffset={TOUCH_TARGET}
           overDrag="vertical"
           scrollableRef={scroller}
           onDragEnd={({ fromIndex, toIndex }) => change(moveLine(lines[fromIndex]!.id, toIndex))}
