@@ -106,3 +106,15 @@ test('several payers can be cleared once the total is zero', async ({ phone, app
   await app.finish();
   await expect(app.button('Mark reviewed')).toBeEnabled();
 });
+
+test('the whole screen follows a change to dark mode that comes while it redraws', async ({
+  phone,
+  app,
+  page,
+}) => {
+  await phone.startAtSettlement(ledger([pizza()]));
+  await app.tap('Finalize');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect(app.front).toHaveCSS('background-color', 'rgb(12, 17, 15)');
+  await expect(app.text('Total')).toHaveCSS('color', 'rgb(237, 242, 239)');
+});

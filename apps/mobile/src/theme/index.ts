@@ -1,9 +1,18 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet } from 'react-native';
 import { PALETTES, type Palette } from './tokens';
 
 export * from './tokens';
 
-export const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light');
+function watchScheme(onChange: () => void) {
+  const listener = Appearance.addChangeListener(onChange);
+  return () => listener.remove();
+}
+
+const currentScheme = () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+
+/** In a browser, `useColorScheme` can miss a change that comes during a redraw. */
+export const useScheme = () => useSyncExternalStore(watchScheme, currentScheme);
 
 export const useColors = (): Palette => PALETTES[useScheme()];
 
