@@ -8,6 +8,7 @@ import {
   type Ledger,
 } from '@tallyslip/core';
 import { readSource, type Reading } from '@tallyslip/core/reading';
+import { orShowFailure } from './failures';
 import { commit, storedLedger, type ReceiptAddress } from './ledger-actions';
 import type { ReadingUnderWay, Session } from './session';
 
@@ -75,4 +76,11 @@ export async function readReceipt(session: Session, address: ReceiptAddress): Pr
   } finally {
     cancel();
   }
+}
+
+/** For a screen, which follows the reading through the store rather than waiting for it. */
+export function startReading(session: Session, address: ReceiptAddress): void {
+  void orShowFailure(session.services, 'Could not save the lines', () =>
+    readReceipt(session, address),
+  );
 }

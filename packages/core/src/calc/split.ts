@@ -115,10 +115,13 @@ export function basesOf(lines: readonly Line[], ranks: Ranks): Bases {
   return { subtotalMinor: sumOf(lines, ({ amountMinor }) => amountMinor), people };
 }
 
+const unassignedIn = ({ subtotalMinor, people }: Bases): Minor =>
+  subtotalMinor - sumOf(people, ({ weight }) => weight);
+
 /** Bases of both signs that nearly cancel would multiply the adjustment many times over. */
-export function wouldExplode(effect: Minor, { subtotalMinor, people }: Bases): boolean {
-  const unassigned = subtotalMinor - sumOf(people, ({ weight }) => weight);
-  const weights = [unassigned, ...people.map(({ weight }) => weight)];
+export function wouldExplode(effect: Minor, bases: Bases): boolean {
+  const { subtotalMinor, people } = bases;
+  const weights = [unassignedIn(bases), ...people.map(({ weight }) => weight)];
   const mixed = weights.some((weight) => weight < 0) && weights.some((weight) => weight > 0);
   return mixed && subtotalMinor !== 0 && Math.abs(subtotalMinor) < Math.abs(effect);
 }
@@ -126,8 +129,8 @@ export function wouldExplode(effect: Minor, { subtotalMinor, people }: Bases): b
 function proportional(effect: Minor, bases: Bases): Share[] {
   if (wouldExplode(effect, bases)) return [];
   // Lines that nobody has yet keep their part back, so running totals only ever grow.
-  const unassigned = bases.subtotalMinor - sumOf(bases.people, ({ weight }) => weight);
-  return weighted(effect, [...bases.people, { personId: '', weight: unassigned }]).slice(0, -1);
+  const nobody = { personId: '', weight: unassignedIn(bases) };
+  return weighted(effect, [...bases.people, nobody]).slice(0, -1);
 }
 
 export function splitAdjustment(adjustment: Adjustment, bases: Bases, ranks: Ranks): Split {

@@ -11,10 +11,9 @@ import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import type { PickedSourceKind } from '@/platform/services';
 import { receiptHref } from '@/routes';
-import { orShowFailure } from '@/state/failures';
 import { useAction, useSession } from '@/state/hooks';
 import type { ReceiptAddress } from '@/state/ledger-actions';
-import { readReceipt } from '@/state/reading-actions';
+import { startReading } from '@/state/reading-actions';
 import { addManualReceipt, addSource, pickSource } from '@/state/source-actions';
 import { radius, space, themedStyles } from '@/theme';
 
@@ -44,9 +43,7 @@ export function SourceSheet() {
     if (typeof picked === 'string') return null;
     setCopying(true);
     const address = await addSource(session, request, picked.uri).finally(() => setCopying(false));
-    void orShowFailure(session.services, 'Could not save the lines', () =>
-      readReceipt(session, address),
-    );
+    startReading(session, address);
     return address;
   }
 

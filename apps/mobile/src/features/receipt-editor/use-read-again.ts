@@ -1,15 +1,11 @@
 import { isBlank } from '@tallyslip/core';
-import { orShowFailure } from '@/state/failures';
 import { useSession } from '@/state/hooks';
-import { readReceipt } from '@/state/reading-actions';
+import { startReading } from '@/state/reading-actions';
 import type { ReceiptScope } from './receipt-scope';
 
 /** Undefined unless there is a source to read, and nothing entered that a reading would replace. */
 export function useReadAgain({ address, receipt }: ReceiptScope) {
   const session = useSession();
   if (!receipt.sourcePath || !isBlank(receipt)) return undefined;
-  return () =>
-    void orShowFailure(session.services, 'Could not save the lines', () =>
-      readReceipt(session, address),
-    );
+  return () => startReading(session, address);
 }
